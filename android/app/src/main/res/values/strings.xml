@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">LayarBawean</string>
+    <string name="app_name">Layar Bawean</string>
 </resources>
