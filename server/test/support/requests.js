@@ -121,12 +121,91 @@ export const postCheckIn = (operator, scan) =>
     .post('/checkin')
     .send({scanId: randomUUID(), ...scan});
 
+export const postVoyageDelay = (operator, departure, times) =>
+  requestAs(operator)
+    .post(`/voyages/${departure.voyageId}/delay`)
+    .send({statusReason: 'high_waves', ...times});
+
+export const postOwnCancellation = (traveller, booking) =>
+  requestAs(traveller).post(`/bookings/${booking.id}/cancellation`);
+
+export const postOperatorCancellation = (
+  operator,
+  booking,
+  reason = 'Requested by phone',
+) =>
+  requestAs(operator)
+    .post(`/operator/bookings/${booking.id}/cancellation`)
+    .send({reason});
+
+export const postLateTransfer = (operator, booking, overrides) =>
+  requestAs(operator)
+    .post(`/operator/bookings/${booking.id}/transfers`)
+    .send({
+      receivedIdr: booking.totalIdr,
+      bankReference: 'TRX-1001',
+      ...overrides,
+    });
+
+export const postRebooking = (traveller, booking, departure) =>
+  requestAs(traveller)
+    .post(`/bookings/${booking.id}/rebooking`)
+    .send({departureId: departure.id});
+
+export const buildBankAccount = overrides => ({
+  bankName: 'Bank Contoh',
+  accountNumber: '1234567890',
+  accountHolder: 'Siti Rahmawati',
+  ...overrides,
+});
+
+/** By default, a transfer refund is requested with a valid bank account. */
+export const postRefundRequest = (
+  user,
+  refund,
+  request = refund.method === 'transfer'
+    ? {bankAccount: buildBankAccount()}
+    : {},
+) => requestAs(user).post(`/refunds/${refund.id}/request`).send(request);
+
+export const postRefundCompletion = (
+  operator,
+  refund,
+  bankReference = 'TRX-2001',
+) =>
+  requestAs(operator)
+    .post(`/refunds/${refund.id}/completion`)
+    .send({bankReference});
+
+/** Returns the `items` of a list's first page. */
+export async function fetchItems(user, path, query = {}) {
+  const {items} = await readBody(requestAs(user).get(path).query(query));
+  return items;
+}
+
+/** Follows `nextCursor` to the end of a list, and returns the item IDs of each page. */
+export async function fetchPagedIds(user, path, query) {
+  const {items, nextCursor} = await readBody(
+    requestAs(user).get(path).query(query),
+  );
+  const laterPages = nextCursor
+    ? await fetchPagedIds(user, path, {...query, cursor: nextCursor})
+    : [];
+  return [items.map(({id}) => id), ...laterPages];
+}
+
+export const fetchPayment = (traveller, payment) =>
+  readBody(requestAs(traveller).get(`/payments/${payment.id}`));
+
 export const fetchBooking = (traveller, booking) =>
   readBody(requestAs(traveller).get(`/bookings/${booking.id}`));
 
-export async function fetchNotifications(user) {
-  const {items} = await readBody(requestAs(user).get('/notifications'));
-  return items;
+export const fetchNotifications = user => fetchItems(user, '/notifications');
+
+export async function countNotifications(user, kind) {
+  const notifications = await fetchNotifications(user);
+  return notifications.filter(notification => notification.kind === kind)
+    .length;
 }
 
 export async function getSeatsLeft(departure) {

@@ -3,6 +3,7 @@
  * `postBooking`, plus `traveller` and `operator`, and inserts whatever is not given.
  * It returns `{traveller, operator, departure, booking}`, and `payment` once there is one.
  */
+import {expireBookings} from '../../src/modules/bookings/cancellationService.js';
 import {insertDeparture, insertOperator, insertTraveller} from './factories.js';
 import {
   fetchBooking,
@@ -71,14 +72,17 @@ export async function createConfirmedBooking(options) {
   return refreshBooking({...scenario, payment});
 }
 
+async function cancelScenarioVoyage(paidScenario) {
+  await readBody(
+    postVoyageCancellation(paidScenario.operator, paidScenario.departure),
+  );
+  const scenario = await refreshBooking(paidScenario);
+  return {...scenario, refund: scenario.booking.refunds[0]};
+}
+
 /** Paid by transfer on a voyage that was then cancelled. The result also has the `refund`. */
 export async function createRefundableBooking(options) {
-  const confirmed = await createConfirmedBooking(options);
-  await readBody(
-    postVoyageCancellation(confirmed.operator, confirmed.departure),
-  );
-  const scenario = await refreshBooking(confirmed);
-  return {...scenario, refund: scenario.booking.refunds[0]};
+  return cancelScenarioVoyage(await createConfirmedBooking(options));
 }
 
 /** Sets a charge at FakePaymentGateway and posts the provider's notification. */
@@ -92,4 +96,15 @@ export async function createCardPaidBooking(options) {
   const scenario = await createPendingPayment('card', options);
   await readBody(reportCharge(scenario.payment, 'paid'));
   return refreshBooking(scenario);
+}
+
+/** Like `createRefundableBooking`, but paid by card. Needs FakePaymentGateway. */
+export async function createCardRefundableBooking(options) {
+  return cancelScenarioVoyage(await createCardPaidBooking(options));
+}
+
+/** Advances the clock and runs the expiry job. */
+export async function runExpiryAfter(amount, unit) {
+  testContext.clock.advanceTime(amount, unit);
+  await expireBookings(testContext);
 }
