@@ -12,6 +12,7 @@ const REQUEST_TIMEOUT_MS = 8_000;
  *   A capture can still follow `denied`.
  * @property {number} amountIdr
  * @property {number} reversedIdr The part of `amountIdr` that was voided, refunded or charged back.
+ *   It is 0 for a partial reversal whose amount the provider omits.
  * @property {string | null} providerRef
  */
 
@@ -34,6 +35,14 @@ const buildOutageError = cause =>
     'payment_provider_unavailable',
     `Midtrans request failed: ${cause}`,
   );
+
+function assertTransactionStatus({statusCode, body}) {
+  if (!body.transaction_status && statusCode !== 407) {
+    throw buildOutageError(
+      `status_code=${statusCode} without transaction_status`,
+    );
+  }
+}
 
 /**
  * Takes card payments through Midtrans Snap.
@@ -80,6 +89,20 @@ export function createMidtransGateway({
     return {statusCode, body};
   }
 
+  // Returns false when the provider refuses the operation.
+  async function requestReversal(paymentId, operation, requestBody) {
+    const {statusCode, body} = await sendRequest(
+      'POST',
+      `${apiUrl}/v2/${paymentId}/${operation}`,
+      requestBody,
+    );
+    if (statusCode !== 200) {
+      return false;
+    }
+    assertTransactionStatus({statusCode, body});
+    return true;
+  }
+
   return {
     async createPaymentPage(request) {
       const {statusCode, body} = await sendRequest(
@@ -103,33 +126,20 @@ export function createMidtransGateway({
       if (statusCode === 404) {
         return null;
       }
-      if (!body.transaction_status && statusCode !== 407) {
-        throw buildOutageError(
-          `status_code=${statusCode} without transaction_status`,
-        );
-      }
+      assertTransactionStatus({statusCode, body});
       return parseTransactionStatus(body);
     },
 
     async refundCharge({paymentId, refundId, amountIdr, reason}) {
       // A capture can be cancelled only before settlement, and refunded only after it.
-      const cancellation = await sendRequest(
-        'POST',
-        `${apiUrl}/v2/${paymentId}/cancel`,
-      );
-      if (cancellation.statusCode === 200) {
-        return 'refunded';
-      }
-      const refund = await sendRequest(
-        'POST',
-        `${apiUrl}/v2/${paymentId}/refund`,
-        {
+      const isReturned =
+        (await requestReversal(paymentId, 'cancel')) ||
+        (await requestReversal(paymentId, 'refund', {
           refund_key: refundId,
           amount: amountIdr,
           reason,
-        },
-      );
-      return refund.statusCode === 200 ? 'refunded' : 'refused';
+        }));
+      return isReturned ? 'refunded' : 'refused';
     },
 
     verifyNotification({order_id, status_code, gross_amount, signature_key}) {

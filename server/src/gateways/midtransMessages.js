@@ -59,12 +59,15 @@ function getState(body) {
   return STATES_BY_TRANSACTION_STATUS[body.transaction_status] ?? 'pending';
 }
 
+// An expired order can lack gross_amount, and a partial reversal can lack refund_amount.
+const parseAmountIdr = text => Math.round(Number(text ?? 0));
+
 function getReversedIdr(body, state) {
   if (body.transaction_status?.startsWith('partial_')) {
-    return Math.round(Number(body.refund_amount ?? 0));
+    return parseAmountIdr(body.refund_amount);
   }
   return ['voided', 'refunded', 'charged_back'].includes(state)
-    ? Number(body.gross_amount)
+    ? parseAmountIdr(body.gross_amount)
     : 0;
 }
 
@@ -76,7 +79,7 @@ export function parseTransactionStatus(body) {
   const state = getState(body);
   return {
     state,
-    amountIdr: Number(body.gross_amount),
+    amountIdr: parseAmountIdr(body.gross_amount),
     reversedIdr: getReversedIdr(body, state),
     providerRef: body.transaction_id ?? null,
   };

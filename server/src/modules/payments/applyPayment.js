@@ -36,15 +36,21 @@ async function hasSeatsLeft(transaction, {booking, departure, tour}) {
 }
 
 // Returns null when the money confirms the booking.
-async function findRefundReason(transaction, locked, receivedIdr) {
+async function findRefundReason(transaction, locked, {method, receivedIdr}) {
   const {db, clock} = transaction;
   const {booking} = locked;
-  const appliedPayments = await selectAppliedPayments(db, [booking.id]);
-  if (appliedPayments.length > 0) {
-    return 'duplicate_payment';
+  const [appliedPayment] = await selectAppliedPayments(db, [booking.id]);
+  if (appliedPayment) {
+    const isReversed =
+      appliedPayment.reversedIdr === appliedPayment.receivedIdr;
+    return isReversed ? 'late_payment' : 'duplicate_payment';
   }
   if (receivedIdr < booking.totalIdr) {
     return 'underpayment';
+  }
+  // The gateway returns a card charge only as a whole, so the excess cannot be split off.
+  if (receivedIdr > booking.totalIdr && method === 'card') {
+    return 'overpayment';
   }
   // The traveller can rebook whether the money came before or after the cancellation.
   if (booking.statusReason === 'voyage_cancelled') {
@@ -95,14 +101,19 @@ export async function applyPayment(transaction, locked, payment, funds) {
     actor: operatorId ? 'operator' : 'provider',
     actorProfileId: operatorId,
   };
-  const refundReason = await findRefundReason(transaction, locked, receivedIdr);
+  const refundReason = await findRefundReason(transaction, locked, {
+    method: payment.method,
+    receivedIdr,
+  });
+  const isAmountRefused =
+    refundReason === 'underpayment' || refundReason === 'overpayment';
   const isApplied =
     refundReason === null || refundReason === 'voyage_cancelled';
   const excessIdr = isApplied ? receivedIdr - booking.totalIdr : 0;
 
   await updatePaymentOutcome(transaction.db, payment.id, {
     ...funds,
-    status: 'paid',
+    status: isAmountRefused ? 'failed' : 'paid',
     isApplied,
     now: transaction.clock.getCurrentTime(),
   });

@@ -1,5 +1,9 @@
 import {runTransaction} from '../../db/transaction.js';
-import {describeError, ProblemError} from '../../lib/errors.js';
+import {
+  describeError,
+  ProblemError,
+  UnavailableError,
+} from '../../lib/errors.js';
 import {isUuid} from '../../lib/text.js';
 import {addTime, isBefore} from '../../lib/wibTime.js';
 import {lockBookingWithInventory} from '../bookings/bookingTransition.js';
@@ -13,9 +17,11 @@ import {
   updateNextReconciliation,
   updatePaymentUrl,
 } from './paymentRepository.js';
-import {applyReversal} from './reversalService.js';
+import {recordReversal} from './reversalService.js';
 
 const RECONCILIATION_BATCH_SIZE = 200;
+// A page is open for up to 30 minutes, and 3-D Secure continues for 15 more.
+const CAPTURE_WINDOW_MINUTES = 45;
 // A card page is long closed after a day; a chargeback can come months later.
 const UNPAID_RECONCILIATION_DAYS = 1;
 const PAID_RECONCILIATION_DAYS = 180;
@@ -39,44 +45,45 @@ export async function openCardPage(
   }
 }
 
-async function applyAttemptResult(transaction, locked, payment, charge) {
-  const {state, amountIdr, reversedIdr, providerRef} = charge;
-  if (state === 'denied' || state === 'voided' || reversedIdr >= amountIdr) {
-    await failPendingPayment(transaction.db, payment.id);
-  } else if (amountIdr === payment.amountIdr) {
-    await applyPayment(transaction, locked, payment, {
-      receivedIdr: amountIdr,
-      providerRef,
-    });
-  } else {
-    transaction.logger.error(
-      {paymentId: payment.id, amountIdr, expectedAmountIdr: payment.amountIdr},
-      'captured amount differs from the payment',
-    );
+function recordCapture(context, {id, bookingId}, {amountIdr, providerRef}) {
+  return runTransaction(context, async transaction => {
+    const locked = await lockBookingWithInventory(transaction, bookingId);
+    const payment = await findPayment(transaction.db, id);
+    if (payment.receivedIdr === 0) {
+      await applyPayment(transaction, locked, payment, {
+        receivedIdr: amountIdr,
+        providerRef,
+      });
+    }
+  });
+}
+
+async function applyCharge(context, payment, charge) {
+  if (payment.receivedIdr === 0) {
+    if (charge.state === 'denied' || charge.reversedIdr >= charge.amountIdr) {
+      await failPendingPayment(context.db, payment.id);
+      return;
+    }
+    await recordCapture(context, payment, charge);
+  }
+  if (charge.state !== 'paid' && charge.state !== 'denied') {
+    await recordReversal(context, payment, charge);
   }
 }
 
 /**
  * Brings a card payment to the state that the provider reports. Notifications, polling and
  * reconciliation all call it, so their order and number do not matter.
- * @returns {Promise<object>} The payment row.
+ * @param {object} payment The row as read before the provider is queried. A failure counts as a
+ *   reversal only if this row has the capture; otherwise the failure may precede the capture.
+ * @returns {Promise<object>} The updated row.
  */
-export async function syncCardPayment(context, paymentId) {
-  const charge = await context.paymentGateway.getCharge(paymentId);
-  if (!charge || charge.state === 'pending') {
-    return findPayment(context.db, paymentId);
+export async function syncCardPayment(context, payment) {
+  const charge = await context.paymentGateway.getCharge(payment.id);
+  if (charge && charge.state !== 'pending') {
+    await applyCharge(context, payment, charge);
   }
-  return runTransaction(context, async transaction => {
-    const {bookingId} = await findPayment(transaction.db, paymentId);
-    const locked = await lockBookingWithInventory(transaction, bookingId);
-    const payment = await findPayment(transaction.db, paymentId);
-    if (payment.status === 'paid') {
-      await applyReversal(transaction, locked.booking, payment, charge);
-    } else {
-      await applyAttemptResult(transaction, locked, payment, charge);
-    }
-    return findPayment(transaction.db, paymentId);
-  });
+  return findPayment(context.db, payment.id);
 }
 
 /** Handles a provider notification. Its signature does not cover the status, so that is fetched. */
@@ -94,14 +101,23 @@ export async function handleProviderNotification(context, notification) {
     ? await findPayment(context.db, paymentId)
     : null;
   if (payment?.method === 'card') {
-    await syncCardPayment(context, paymentId);
+    await syncCardPayment(context, payment);
   }
 }
 
-// The interval equals the payment's age, so it doubles each time.
-function getNextReconciliationTime({status, createdAt}, now) {
-  const dayCount =
-    status === 'paid' ? PAID_RECONCILIATION_DAYS : UNPAID_RECONCILIATION_DAYS;
+// Every run checks an attempt that can still be captured, so that a paid booking does not
+// expire. After that the interval equals the payment's age, so it doubles each time.
+function getNextReconciliationTime({receivedIdr, createdAt}, now) {
+  const isCaptured = receivedIdr > 0;
+  if (
+    !isCaptured &&
+    isBefore(now, addTime(createdAt, CAPTURE_WINDOW_MINUTES, 'minutes'))
+  ) {
+    return now;
+  }
+  const dayCount = isCaptured
+    ? PAID_RECONCILIATION_DAYS
+    : UNPAID_RECONCILIATION_DAYS;
   const isFinal = isBefore(addTime(createdAt, dayCount, 'days'), now);
   return isFinal
     ? null
@@ -117,9 +133,10 @@ export async function reconcileCardPayments(context) {
     now,
     RECONCILIATION_BATCH_SIZE,
   );
-  for (const {id} of duePayments) {
+  for (const duePayment of duePayments) {
+    const {id} = duePayment;
     try {
-      const payment = await syncCardPayment(context, id);
+      const payment = await syncCardPayment(context, duePayment);
       await updateNextReconciliation(
         db,
         id,
@@ -164,9 +181,10 @@ export async function refundCardPayment(context, {refundId, isLastAttempt}) {
       return;
     }
     // The provider also refuses after an earlier attempt whose response was lost.
-    await syncCardPayment(context, paymentId);
+    await syncCardPayment(context, await findPayment(context.db, paymentId));
   } catch (error) {
-    if (!isLastAttempt) {
+    // After any other error the provider may have sent the money: no operator must resend it.
+    if (!isLastAttempt || !(error instanceof UnavailableError)) {
       throw error;
     }
   }

@@ -100,7 +100,7 @@ export function selectPaymentsToReconcile(db, now, limit) {
   return queryRows(
     db,
     sql`
-      SELECT id FROM payments WHERE next_reconciliation_at <= ${now}
+      SELECT * FROM payments WHERE next_reconciliation_at <= ${now}
       ORDER BY next_reconciliation_at LIMIT ${limit}`,
   );
 }

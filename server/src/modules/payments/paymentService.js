@@ -89,10 +89,7 @@ export async function getOwnPayment(context, profile, paymentId) {
     return serializePayment(context, payment);
   }
   try {
-    return serializePayment(
-      context,
-      await syncCardPayment(context, payment.id),
-    );
+    return serializePayment(context, await syncCardPayment(context, payment));
   } catch (error) {
     if (!(error instanceof UnavailableError)) {
       throw error;

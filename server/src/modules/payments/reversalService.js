@@ -1,8 +1,12 @@
 import {buildPage} from '../../db/pagination.js';
+import {runTransaction} from '../../db/transaction.js';
 import {serializePayment} from '../bookings/bookingSerializer.js';
 import {getBookings} from '../bookings/bookingService.js';
 import {isPaid} from '../bookings/bookingStatus.js';
-import {transitionBookings} from '../bookings/bookingTransition.js';
+import {
+  lockBookingWithInventory,
+  transitionBookings,
+} from '../bookings/bookingTransition.js';
 import {
   notifyOperators,
   notifyTravellers,
@@ -10,6 +14,7 @@ import {
 import {selectBookingRefunds, voidRefund} from '../refunds/refundRepository.js';
 import {isRefundOpen, settleRefund} from '../refunds/refundService.js';
 import {
+  findPayment,
   selectReversedPayments,
   updatePaymentReversal,
 } from './paymentRepository.js';
@@ -18,21 +23,13 @@ const isRequestedFromProvider = refund =>
   refund.status === 'requested' ||
   (refund.status === 'completed' && refund.completedBy === null);
 
-/**
- * Records that the provider returned some or all of a captured charge. If it is the refund
- * that this system requested, that refund is completed. Any other reversal is listed for
- * operators; a full one also voids the payment's open refund and cancels the booking it paid.
- *
- * @param {object} booking Locked, with its inventory.
- * @param {import('../../gateways/midtransGateway.js').CardCharge} charge
- */
-export async function applyReversal(transaction, booking, payment, charge) {
+async function applyReversal(transaction, booking, payment, charge) {
   const {db, clock} = transaction;
   const reversedIdr =
     charge.state === 'voided'
       ? payment.receivedIdr
       : Math.min(charge.reversedIdr, payment.receivedIdr);
-  if (reversedIdr <= payment.reversedIdr) {
+  if (payment.reversedAt && reversedIdr <= payment.reversedIdr) {
     return;
   }
   const isFull = reversedIdr === payment.receivedIdr;
@@ -68,6 +65,21 @@ export async function applyReversal(transaction, booking, payment, charge) {
     });
     await notifyTravellers(transaction, [booking], 'booking_cancelled');
   }
+}
+
+/**
+ * Records that the provider returned some or all of a captured charge. If it is the refund
+ * that this system requested, that refund is completed. Any other reversal is listed for
+ * operators; a full one also voids the payment's open refund and cancels the booking it paid.
+ *
+ * @param {import('../../gateways/midtransGateway.js').CardCharge} charge
+ */
+export function recordReversal(context, {id, bookingId}, charge) {
+  return runTransaction(context, async transaction => {
+    const {booking} = await lockBookingWithInventory(transaction, bookingId);
+    const payment = await findPayment(transaction.db, id);
+    await applyReversal(transaction, booking, payment, charge);
+  });
 }
 
 /** Lists one page of the reversals that this system did not request, newest first. */

@@ -36,7 +36,12 @@ async function submitForReview(
 ) {
   const {db} = transaction;
   const booking = await lockBooking(db, bookingId);
-  assertAcceptsReceipt(await findPayment(db, paymentId));
+  const payment = await findPayment(db, paymentId);
+  if (payment.receiptSha256 === receipt.receiptSha256) {
+    await transaction.fileStorage.deleteFile(receipt.receiptKey);
+    return payment;
+  }
+  assertAcceptsReceipt(payment);
   assertPayable(booking, receipt.now);
   await transitionBookings(transaction, [booking], {
     status: 'under_review',
@@ -58,10 +63,6 @@ export async function uploadReceipt(context, profile, paymentId, imageBytes) {
   const now = context.clock.getCurrentTime();
   const payment = await requireOwnPayment(context, profile, paymentId);
   const receiptSha256 = computeSha256(imageBytes);
-  if (payment.receiptSha256 === receiptSha256) {
-    return serializePayment(context, payment);
-  }
-  assertAcceptsReceipt(payment);
   const updatedPayment = await storePrivateImage(
     context,
     {kind: 'receipt', imageBytes},
@@ -71,6 +72,16 @@ export async function uploadReceipt(context, profile, paymentId, imageBytes) {
       ),
   );
   return serializePayment(context, updatedPayment);
+}
+
+function assertSameAmount(payment, receivedIdr) {
+  if (payment.receivedIdr !== receivedIdr) {
+    throw new ConflictError(
+      'bank_reference_used',
+      `payment ${payment.id} has this bankReference with receivedIdr=${payment.receivedIdr}, requested receivedIdr=${receivedIdr}`,
+      {field: 'bankReference'},
+    );
+  }
 }
 
 /**
@@ -90,7 +101,11 @@ export async function recordLateTransfer(
     const {db, clock} = transaction;
     const locked = await lockBookingWithInventory(transaction, bookingId);
     const payments = await selectBookingPayments(db, bookingId);
-    if (payments.some(payment => payment.providerRef === providerRef)) {
+    const recordedPayment = payments.find(
+      payment => payment.providerRef === providerRef,
+    );
+    if (recordedPayment) {
+      assertSameAmount(recordedPayment, receivedIdr);
       return;
     }
     // Approving that receipt later would count the same money twice.
