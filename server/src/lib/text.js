@@ -1,7 +1,8 @@
 import {InvalidRequestError} from './errors.js';
 
-// Text copied from a chat app carries zero-width spaces and direction marks.
-const INVISIBLE_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+// Pasted text carries soft hyphens, zero-width spaces and direction marks.
+const INVISIBLE_PATTERN =
+  /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 export const isUuid = text => UUID_PATTERN.test(text);

@@ -57,7 +57,7 @@ function convertToProblem(error, req) {
   return new ProblemError(500, 'internal_error', 'unexpected server error');
 }
 
-/** Sends every error as `application/problem+json`, and logs the server's own failures. */
+/** Sends every error as `application/problem+json`, and logs failures and reached limits. */
 export function createErrorHandler({logger}) {
   return function handleError(error, req, res, next) {
     if (res.headersSent) {
@@ -72,7 +72,8 @@ export function createErrorHandler({logger}) {
         'request failed',
       );
     }
-    if (params.retryAfterSeconds) {
+    if (status === 429) {
+      logger.warn(message);
       res.set('Retry-After', String(params.retryAfterSeconds));
     }
     res.status(status).type('application/problem+json').json({
