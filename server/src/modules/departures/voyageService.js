@@ -143,16 +143,20 @@ export function editVoyage(context, voyageId, input) {
     const departures = await lockVoyage(transaction, voyageId);
     const [current] = departures;
     const voyage = {...current, ...changes};
+    const hasChanged = field => voyage[field] !== current[field];
     assertVoyageStatus(current, ['scheduled', 'delayed']);
-    await assertNoOtherVoyage(transaction, voyage);
-    if (voyage.departAt !== current.departAt) {
+    // A delay can leave two voyages of a vessel at one time; both must stay editable.
+    if (['vesselOrFlightNo', 'departAt'].some(hasChanged)) {
+      await assertNoOtherVoyage(transaction, voyage);
+    }
+    if (hasChanged('departAt')) {
       assertFutureDeparture(voyage.departAt, context.clock.getCurrentTime());
       voyage.isDepartureTimeUnknown = false;
     }
 
     await saveClasses(transaction, departures, voyage);
     const bookings = await saveVoyage(transaction, voyage);
-    if (ANNOUNCED_FIELDS.some(field => voyage[field] !== current[field])) {
+    if (ANNOUNCED_FIELDS.some(hasChanged)) {
       await notifyTravellers(transaction, bookings, 'voyage_rescheduled');
     }
     return getVoyage(transaction, voyageId);
