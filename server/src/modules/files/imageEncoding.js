@@ -4,6 +4,7 @@ import {InvalidRequestError, ProblemError} from '../../lib/errors.js';
 
 const MAX_PIXEL_COUNT = 60_000_000;
 const MAX_JPEG_DIMENSION = 65_000;
+const QUALITY_STEP = 8;
 // The first bytes of a JPEG, PNG or WebP file, in hexadecimal.
 const ACCEPTED_SIGNATURE_PATTERN =
   /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
@@ -18,7 +19,13 @@ const VARIANTS = {
   },
   avatar: {width: 320, height: 320, fit: 'cover', quality: 80},
   full: {width: 1440, height: 1440, fit: 'inside', quality: 78},
-  thumbnail: {width: 640, height: 400, fit: 'cover', quality: 62},
+  thumbnail: {
+    width: 640,
+    height: 400,
+    fit: 'cover',
+    quality: 62,
+    maxBytes: 40_000,
+  },
 };
 
 export class ImageTooLargeError extends ProblemError {
@@ -36,6 +43,14 @@ function rejectUnreadableImage(error) {
     'image_unreadable',
     `image cannot be decoded: ${error.message}`,
   );
+}
+
+// Foliage and water compress badly, so a size limit lowers the quality until it is met.
+async function encodeJpeg(image, {quality, maxBytes = Infinity}) {
+  const bytes = await image.clone().jpeg({quality, mozjpeg: true}).toBuffer();
+  return bytes.length < maxBytes || quality <= QUALITY_STEP
+    ? bytes
+    : encodeJpeg(image, {quality: quality - QUALITY_STEP, maxBytes});
 }
 
 /**
@@ -60,12 +75,12 @@ export async function encodeImage(imageBytes, variantName) {
   if (width * height > MAX_PIXEL_COUNT) {
     throw new ImageTooLargeError();
   }
-  const {quality, ...size} = VARIANTS[variantName];
-  return image
+  const {quality, maxBytes, ...size} = VARIANTS[variantName];
+  const resizedImage = image
     .autoOrient()
     .resize({...size, withoutEnlargement: true})
-    .flatten({background: '#FFFFFF'})
-    .jpeg({quality, mozjpeg: true})
-    .toBuffer()
-    .catch(rejectUnreadableImage);
+    .flatten({background: '#FFFFFF'});
+  return encodeJpeg(resizedImage, {quality, maxBytes}).catch(
+    rejectUnreadableImage,
+  );
 }
