@@ -27,6 +27,10 @@ export function createBmkgGateway({
           'User-Agent': `LayarBawean (+${contactUrl})`,
         },
         signal: AbortSignal.timeout(timeoutMs),
+      }).catch(error => {
+        throw new Error(
+          `BMKG request for area ${areaCode} failed: ${error.cause?.code ?? error.name}`,
+        );
       });
       const text = await response.text();
       if (!response.ok) {

@@ -1,6 +1,9 @@
 import {UnavailableError} from '../lib/errors.js';
 
 const REQUEST_TIMEOUT_MS = 8_000;
+// Kannel's default 7-bit coding replaces most other characters with `?`.
+const NON_ASCII_PATTERN = /\P{ASCII}/u;
+const CODINGS = {gsm7Bit: '0', ucs2: '2'};
 
 /**
  * @typedef {object} SmsGateway
@@ -28,6 +31,7 @@ export function createKannelGateway({
         to: phone,
         text,
         charset: 'UTF-8',
+        coding: NON_ASCII_PATTERN.test(text) ? CODINGS.ucs2 : CODINGS.gsm7Bit,
         validity: String(validityMinutes),
       });
       // Errors leave out the URL, which holds the password, the phone and the code.
