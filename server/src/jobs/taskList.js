@@ -2,7 +2,7 @@ import {deleteExpiredCredentials} from '../modules/auth/sessionService.js';
 import {expireBookings} from '../modules/bookings/cancellationService.js';
 import {eraseDeletedProfiles} from '../modules/deletion/deletionService.js';
 import {markVoyagesDeparted} from '../modules/departures/voyageStatusService.js';
-import {sendBookingSms} from '../modules/notifications/notificationService.js';
+import {sendBookingSms} from '../modules/notifications/bookingSmsService.js';
 import {sendTripReminders} from '../modules/notifications/reminderService.js';
 import {
   reconcileCardPayments,

@@ -5,12 +5,12 @@ const TITLE = {id: 'Hapus akun', en: 'Delete your account'};
 
 const FORM_MESSAGES = {
   invalid_phone: [
-    'Nomor HP tidak valid.',
-    'That is not a valid mobile number.',
+    'Nomor HP tidak valid. Untuk nomor luar negeri, awali dengan kode negara, misalnya +60.',
+    'That is not a valid mobile number. Outside Indonesia, start with the country code, such as +60.',
   ],
   rate_limited: [
-    'Terlalu sering meminta kode. Coba lagi nanti.',
-    'Too many codes were requested. Try again later.',
+    'Terlalu sering meminta kode. Pakai kode terakhir, atau coba lagi nanti.',
+    'Too many codes were requested. Use the latest one, or try again later.',
   ],
   sms_unavailable: [
     'SMS belum bisa dikirim. Coba lagi.',
@@ -74,7 +74,8 @@ export function renderCodeForm({phone, errorCode}) {
     <label for="code">Kode SMS / SMS code (${escapeHtml(phone)})</label>
     <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" maxlength="20"
       required autofocus>
-    <button class="danger">Hapus akun saya / Delete my account</button>`,
+    <button class="danger">Hapus akun saya / Delete my account</button>
+    <p><a href="account-deletion">Minta kode baru / Request a new code</a></p>`,
   );
 }
 

@@ -14,12 +14,16 @@ export function markDeletionRequested(db, profileId, now) {
   );
 }
 
+/** Includes an erased profile whose late transfer was refunded to a bank account afterwards. */
 export function selectProfilesToErase(db) {
   return queryRows(
     db,
     sql`
       SELECT id, photo_key FROM profiles
-      WHERE deletion_requested_at IS NOT NULL AND erased_at IS NULL`,
+      WHERE deletion_requested_at IS NOT NULL AND (
+        erased_at IS NULL OR id IN (
+          SELECT profile_id FROM bookings JOIN refunds ON booking_id = bookings.id
+          WHERE bank_account IS NOT NULL))`,
   );
 }
 

@@ -9,6 +9,9 @@ import {
 import {requestDeletion, requestDeletionByCode} from './deletionService.js';
 import {renderPrivacyPage} from './privacyPage.js';
 
+// After rate_limited, the code of an earlier request can still be valid.
+const CODE_FORM_ERRORS = ['invalid_code', 'rate_limited'];
+
 export function createDeletionRoutes(context) {
   const router = Router();
 
@@ -40,8 +43,9 @@ export function createDeletionRoutes(context) {
       if (!hasFormMessage(error.code)) {
         throw error;
       }
-      const renderForm =
-        error.code === 'invalid_code' ? renderCodeForm : renderPhoneForm;
+      const renderForm = CODE_FORM_ERRORS.includes(error.code)
+        ? renderCodeForm
+        : renderPhoneForm;
       res
         .status(error.status)
         .send(renderForm({phone: req.body.phone, errorCode: error.code}));

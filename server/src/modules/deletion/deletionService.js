@@ -5,6 +5,7 @@ import {consumeSignInCode} from '../auth/signInCodeService.js';
 import {selectBookingsAwaitingPayment} from '../bookings/bookingRepository.js';
 import {closeUnpaidBooking} from '../bookings/cancellationService.js';
 import {DISRUPTION_WINDOW_DAYS} from '../departures/voyageStatusService.js';
+import {deleteUnsentSms} from '../notifications/bookingSmsService.js';
 import {findProfileByPhone} from '../profiles/profileRepository.js';
 import {
   eraseBookingData,
@@ -49,7 +50,8 @@ export async function requestDeletionByCode(context, credentials) {
   }
 }
 
-async function eraseProfile({db, clock, fileStorage}, profile) {
+async function eraseProfile(transaction, profile) {
+  const {db, clock, fileStorage} = transaction;
   const now = clock.getCurrentTime();
   await eraseProfileData(db, profile.id);
   const bookings = await lockProfileBookings(db, profile.id);
@@ -67,6 +69,7 @@ async function eraseProfile({db, clock, fileStorage}, profile) {
   ].filter(Boolean);
   await Promise.all(fileKeys.map(key => fileStorage.deleteFile(key)));
   await eraseBookingData(db, closedIds);
+  await deleteUnsentSms(transaction, closedIds);
   if (closedIds.length === bookings.length) {
     await markProfileErased(db, profile.id, now);
   }

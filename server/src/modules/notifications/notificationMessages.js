@@ -23,7 +23,8 @@ function describeTrip(t, {type, trip, language}) {
 function getVariant(kind, subject, {note, waveMaxM}) {
   const variants = {
     voyage_delayed: subject.trip?.isDepartureTimeUnknown && 'timeUnknown',
-    voyage_cancelled: subject.isPaid && 'paid',
+    voyage_cancelled:
+      (subject.isPaid && 'paid') || (subject.isUnderReview && 'underReview'),
     booking_cancelled: !note && 'reversed',
     trip_reminder: waveMaxM && 'waveWarning',
   };
@@ -50,6 +51,7 @@ export function composeMessage(kind, subject, details) {
       type === 'tour'
         ? formatDate(startAt, language)
         : formatDateTime(startAt, language),
+    arrival: trip.arriveAt && formatDateTime(trip.arriveAt, language),
     reason: t(`statusReasons.${trip.statusReason ?? 'other'}`),
   };
   return {

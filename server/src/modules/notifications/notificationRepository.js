@@ -62,7 +62,9 @@ export function selectMessageSubjects(db, bookingIds) {
         CASE WHEN deletion_requested_at IS NULL THEN profiles.phone END AS account_phone,
         (SELECT phone FROM booking_passengers
           WHERE booking_id = bookings.id AND passenger_index = 0) AS contact_phone,
-        EXISTS (SELECT FROM payments WHERE booking_id = bookings.id AND is_applied) AS is_paid
+        EXISTS (SELECT FROM payments WHERE booking_id = bookings.id AND is_applied) AS is_paid,
+        EXISTS (SELECT FROM payments WHERE booking_id = bookings.id AND status = 'under_review')
+          AS is_under_review
       FROM ${BOOKINGS_WITH_TRIPS} JOIN profiles ON profiles.id = profile_id
       WHERE bookings.id = ANY(${bookingIds})`,
   );
@@ -70,7 +72,9 @@ export function selectMessageSubjects(db, bookingIds) {
 
 const buildReminderCondition = serviceDate => sql`
   status = 'confirmed' AND service_date = ${serviceDate}
-  AND reminded_service_date IS DISTINCT FROM service_date`;
+  AND reminded_service_date IS DISTINCT FROM service_date
+  AND NOT EXISTS (
+    SELECT FROM departures WHERE departures.id = departure_id AND is_departure_time_unknown)`;
 
 export function selectBookingsToRemind(db, serviceDate) {
   return queryRows(

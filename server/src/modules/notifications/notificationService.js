@@ -1,6 +1,6 @@
 import {buildPage} from '../../db/pagination.js';
-import {enqueueJob} from '../../jobs/jobQueue.js';
 import {selectOperators} from '../profiles/profileRepository.js';
+import {enqueueBookingSms} from './bookingSmsService.js';
 import {composeMessage} from './notificationMessages.js';
 import {
   countUnreadNotifications,
@@ -16,7 +16,6 @@ const SMS_KINDS = [
   'voyage_delayed',
   'voyage_rescheduled',
 ];
-const SMS_VALIDITY_MINUTES = 24 * 60;
 
 function sendPush(
   {db, pushGateway},
@@ -28,16 +27,6 @@ function sendPush(
     bookingId,
     kind,
   });
-}
-
-async function enqueueSms({db}, {id, accountPhone, contactPhone}, text) {
-  const phoneFields =
-    accountPhone && accountPhone !== contactPhone
-      ? ['contactPhone', 'accountPhone']
-      : ['contactPhone'];
-  for (const phoneField of phoneFields) {
-    await enqueueJob(db, 'sendBookingSms', {bookingId: id, phoneField, text});
-  }
 }
 
 /**
@@ -68,7 +57,11 @@ export async function notifyTravellers(
       });
     }
     if (SMS_KINDS.includes(kind)) {
-      await enqueueSms(transaction, subject, `Layar Bawean: ${message.body}`);
+      await enqueueBookingSms(
+        transaction,
+        subject,
+        `Layar Bawean: ${message.body}`,
+      );
     }
   }
 }
@@ -79,25 +72,6 @@ export async function notifyOperators(transaction, booking, kind, details) {
   for (const {id, language} of await selectOperators(transaction.db)) {
     const message = composeMessage(kind, {...subject, language}, details);
     await sendPush(transaction, id, {...message, kind, bookingId: booking.id});
-  }
-}
-
-/**
- * Sends a queued SMS. The phone is read now, so that the job holds no personal data.
- * @param {{bookingId: string, phoneField: 'contactPhone' | 'accountPhone', text: string}} job
- */
-export async function sendBookingSms(
-  {db, smsGateway},
-  {bookingId, phoneField, text},
-) {
-  const [subject] = await selectMessageSubjects(db, [bookingId]);
-  const phone = subject[phoneField];
-  if (phone) {
-    await smsGateway.sendSms({
-      phone,
-      text,
-      validityMinutes: SMS_VALIDITY_MINUTES,
-    });
   }
 }
 
