@@ -12,6 +12,8 @@ const PUBLISH_INTERVAL_MS = 200;
 const BROADCAST_INTERVAL_MS = 1_000;
 // 150 UUIDs stay under the 8,000-byte limit of a NOTIFY payload.
 const MAX_IDS_PER_MESSAGE = 150;
+// About 100 KB per stream. For a larger change, such as a new season, a refetch costs less.
+const MAX_BROADCAST_DEPARTURE_COUNT = 200;
 
 /**
  * @typedef {object} Subscriber
@@ -36,6 +38,7 @@ export function createEventHub({db, config, logger}) {
   const idsToBroadcast = new Set();
   let timers = [];
   let stopListening;
+  let isRunning = false;
 
   function handleMessage(channel, message) {
     if (channel === DEPARTURE_CHANNEL) {
@@ -80,6 +83,10 @@ export function createEventHub({db, config, logger}) {
     if (departureIds.length === 0 || subscribers.size === 0) {
       return;
     }
+    if (departureIds.length > MAX_BROADCAST_DEPARTURE_COUNT) {
+      endAllStreams();
+      return;
+    }
     const departures = await selectDeparturesByIds(db, departureIds);
     const existingIds = new Set(departures.map(departure => departure.id));
     const text = [
@@ -102,6 +109,7 @@ export function createEventHub({db, config, logger}) {
         onMessage: handleMessage,
         onConnect: endAllStreams,
       });
+      isRunning = true;
       timers = [
         setInterval(flushDepartureChanges, PUBLISH_INTERVAL_MS),
         setInterval(
@@ -112,6 +120,7 @@ export function createEventHub({db, config, logger}) {
     },
 
     async stop() {
+      isRunning = false;
       timers.forEach(clearInterval);
       endAllStreams();
       await stopListening();
@@ -130,6 +139,10 @@ export function createEventHub({db, config, logger}) {
      */
     addSubscriber(subscriber) {
       subscribers.add(subscriber);
+      // A stream that opens during shutdown would keep the process from exiting.
+      if (!isRunning) {
+        endAllStreams();
+      }
       return () => subscribers.delete(subscriber);
     },
   };

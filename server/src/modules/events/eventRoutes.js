@@ -1,3 +1,4 @@
+import {finished} from 'node:stream';
 import {Router} from 'express';
 import {requireSession} from '../../middleware/authentication.js';
 
@@ -37,7 +38,8 @@ export function createEventRoutes({eventHub}) {
     });
     const heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
     const lifetimeTimer = setTimeout(endStream, STREAM_LIFETIME_MS);
-    res.on('close', () => {
+    // Unlike a close listener, this also runs if the client left during the session look-up.
+    finished(res, () => {
       removeSubscriber();
       clearInterval(heartbeatTimer);
       clearTimeout(lifetimeTimer);
