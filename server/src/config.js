@@ -1,5 +1,5 @@
 import dotenv from 'dotenv';
-import {cleanEnv, host, makeValidator, num, port, str, url} from 'envalid';
+import {cleanEnv, host, makeValidator, port, str} from 'envalid';
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -17,30 +17,45 @@ const secret = makeValidator(value => {
   return value;
 });
 
+// envalid's num reads `5.000` as 5, and its url accepts `localhost:13013`.
+const wholeNumber = makeValidator(value => {
+  if (!/^\d+$/.test(value)) {
+    throw new Error(`expected digits only, got ${value}`);
+  }
+  return Number(value);
+});
+
+const baseUrl = makeValidator(value => {
+  if (!/^https?:\/\//.test(value) || !URL.canParse(value)) {
+    throw new Error('expected an http:// or https:// URL');
+  }
+  return value.replace(/\/$/, '');
+});
+
 const VARIABLES = {
   DATABASE_URL: requiredText(),
   HOST: host(),
   PORT: port(),
-  PUBLIC_URL: url(),
+  PUBLIC_URL: baseUrl(),
   AUTH_SECRET: secret(),
   UPLOAD_DIRECTORY: requiredText(),
-  TRUST_PROXY_HOPS: num(),
+  TRUST_PROXY_HOPS: wholeNumber(),
   SUPPORT_PHONE: requiredText(),
   BANK_NAME: requiredText(),
   BANK_ACCOUNT_NUMBER: requiredText(),
   BANK_ACCOUNT_HOLDER: requiredText(),
-  KANNEL_URL: url(),
+  KANNEL_URL: baseUrl(),
   KANNEL_USERNAME: requiredText(),
   KANNEL_PASSWORD: requiredText(),
   SMS_SENDER: requiredText(),
   MIDTRANS_SERVER_KEY: requiredText(),
   MIDTRANS_SIGNATURE_KEY: str({default: ''}),
-  MIDTRANS_SNAP_URL: url({default: 'https://app.midtrans.com'}),
-  MIDTRANS_API_URL: url({default: 'https://api.midtrans.com'}),
-  BMKG_BASE_URL: url({
+  MIDTRANS_SNAP_URL: baseUrl({default: 'https://app.midtrans.com'}),
+  MIDTRANS_API_URL: baseUrl({default: 'https://api.midtrans.com'}),
+  BMKG_BASE_URL: baseUrl({
     default: 'https://dataweb.bmkg.go.id/maritim/fisp/multi-api',
   }),
-  SMS_DAILY_LIMIT: num({default: 5_000}),
+  SMS_DAILY_LIMIT: wholeNumber({default: 5_000}),
   LOG_LEVEL: str({
     choices: ['debug', 'info', 'warn', 'error', 'silent'],
     default: 'info',
@@ -59,8 +74,6 @@ function validateEnvironment(environment, variables) {
     },
   });
 }
-
-const trimTrailingSlash = address => address.replace(/\/$/, '');
 
 /** Returns the environment, completed from `server/.env` where that file exists. */
 export function loadEnvironment() {
@@ -84,7 +97,7 @@ export function readConfig(environment) {
     databaseUrl: env.DATABASE_URL,
     host: env.HOST,
     port: env.PORT,
-    publicUrl: trimTrailingSlash(env.PUBLIC_URL),
+    publicUrl: env.PUBLIC_URL,
     authSecret: env.AUTH_SECRET,
     uploadDirectory: env.UPLOAD_DIRECTORY,
     trustProxyHops: env.TRUST_PROXY_HOPS,
@@ -97,7 +110,7 @@ export function readConfig(environment) {
       accountHolder: env.BANK_ACCOUNT_HOLDER,
     },
     kannel: {
-      baseUrl: trimTrailingSlash(env.KANNEL_URL),
+      baseUrl: env.KANNEL_URL,
       username: env.KANNEL_USERNAME,
       password: env.KANNEL_PASSWORD,
       sender: env.SMS_SENDER,
@@ -105,9 +118,9 @@ export function readConfig(environment) {
     midtrans: {
       serverKey: env.MIDTRANS_SERVER_KEY,
       signatureKey: env.MIDTRANS_SIGNATURE_KEY || env.MIDTRANS_SERVER_KEY,
-      snapUrl: trimTrailingSlash(env.MIDTRANS_SNAP_URL),
-      apiUrl: trimTrailingSlash(env.MIDTRANS_API_URL),
+      snapUrl: env.MIDTRANS_SNAP_URL,
+      apiUrl: env.MIDTRANS_API_URL,
     },
-    bmkg: {baseUrl: trimTrailingSlash(env.BMKG_BASE_URL)},
+    bmkg: {baseUrl: env.BMKG_BASE_URL},
   };
 }

@@ -1,9 +1,12 @@
 import pino from 'pino';
 import {createApp} from './app.js';
 import {runCommand} from './cli/runCommand.js';
+import {
+  assertDatabaseMigrated,
+  assertUploadDirectoryWritable,
+} from './cli/startupChecks.js';
 import {loadEnvironment, readConfig} from './config.js';
 import {createContext} from './context.js';
-import {assertDatabaseReachable} from './db/pool.js';
 import {createBmkgGateway} from './gateways/bmkgGateway.js';
 import {createKannelGateway} from './gateways/kannelGateway.js';
 import {createMidtransGateway} from './gateways/midtransGateway.js';
@@ -11,7 +14,8 @@ import {startServer, stopOnSignals} from './server.js';
 
 await runCommand(async () => {
   const config = readConfig(loadEnvironment());
-  await assertDatabaseReachable(config.databaseUrl);
+  await assertDatabaseMigrated(config.databaseUrl);
+  await assertUploadDirectoryWritable(config.uploadDirectory);
 
   const context = createContext({
     config,

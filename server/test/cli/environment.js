@@ -1,0 +1,20 @@
+/** Every required production variable. A test that connects replaces the addresses. */
+export const buildEnvironment = overrides => ({
+  DATABASE_URL: 'postgres://database.invalid/layar',
+  HOST: '127.0.0.1',
+  PORT: '3000',
+  PUBLIC_URL: 'https://api.example.com',
+  AUTH_SECRET: 's'.repeat(32),
+  UPLOAD_DIRECTORY: 'uploads',
+  TRUST_PROXY_HOPS: '1',
+  SUPPORT_PHONE: '+6281255500100',
+  BANK_NAME: 'Bank Contoh',
+  BANK_ACCOUNT_NUMBER: '0123456789',
+  BANK_ACCOUNT_HOLDER: 'PT Layar Bawean',
+  KANNEL_URL: 'http://kannel.invalid',
+  KANNEL_USERNAME: 'layar',
+  KANNEL_PASSWORD: 'kannel-secret',
+  SMS_SENDER: 'LayarBawean',
+  MIDTRANS_SERVER_KEY: 'server-key',
+  ...overrides,
+});
