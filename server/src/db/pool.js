@@ -2,15 +2,14 @@ import pg from 'pg';
 import {describeError} from '../lib/errors.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-const MAX_CONNECTION_COUNT = 10;
+export const MAX_CONNECTION_COUNT = 10;
 const {DATE, INT8, NUMERIC, TIMESTAMPTZ} = pg.types.builtins;
-const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
 
 // Rows hold JSON values. Every bigint and numeric is a count or a rupiah sum,
 // far below 2^53.
 const types = new pg.TypeOverrides();
 types.setTypeParser(DATE, text => text);
-types.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
+types.setTypeParser(TIMESTAMPTZ, text => new Date(text).toISOString());
 types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 
