@@ -2,6 +2,7 @@ import {createPool} from './db/pool.js';
 import {createFileStorage} from './gateways/fileStorage.js';
 import {createPushGateway} from './gateways/pushGateway.js';
 import {createSignInLimiter} from './modules/auth/signInLimiter.js';
+import {createDepartureLoader} from './modules/departures/departureLoader.js';
 import {createEventHub} from './modules/events/eventHub.js';
 
 /**
@@ -21,6 +22,7 @@ export function createContext(dependencies) {
   const db = createPool(config.databaseUrl, logger);
   return {
     db,
+    departureLoader: createDepartureLoader(db),
     fileStorage: createFileStorage(config.uploadDirectory),
     pushGateway: createPushGateway({db, clock}),
     eventHub: createEventHub({db, config, logger}),

@@ -1,4 +1,5 @@
 import {Router} from 'express';
+import {sendCompressedJson} from '../../lib/compressedJson.js';
 import {searchBookings} from './bookingSearchService.js';
 import {
   getBooking,
@@ -24,7 +25,7 @@ export function createBookingRoutes(context) {
       idempotencyKey,
       req.body,
     );
-    res.status(201).json(booking);
+    sendCompressedJson(res.status(201), booking);
   });
 
   router.get('/bookings', async (req, res) => {

@@ -12,18 +12,6 @@ export const DEPARTURE_COLUMNS = sql`
 const buildBookableCondition = ({pax, salesCutoff}) =>
   sql`status = 'scheduled' AND depart_at >= ${salesCutoff} AND seats_sold + ${pax} <= capacity`;
 
-export function selectDeparturesInRange(
-  db,
-  {mode, direction, startTime, endTime},
-) {
-  const statement = sql`
-    SELECT ${DEPARTURE_COLUMNS} FROM departures
-    WHERE mode = ${mode} AND direction = ${direction}
-      AND depart_at >= ${startTime} AND depart_at < ${endTime}
-    ORDER BY depart_at, voyage_id, fare_idr`;
-  return queryRows(db, prepareStatement('selectDeparturesInRange', statement));
-}
-
 export function findNextBookableDeparture(
   db,
   {mode, direction, startTime, salesCutoff},

@@ -1,4 +1,5 @@
 import {Router} from 'express';
+import {sendCompressedJson} from '../../lib/compressedJson.js';
 import {searchDepartures} from './departureService.js';
 import {createSchedule, previewSchedule} from './scheduleService.js';
 import {
@@ -17,7 +18,7 @@ export function createDepartureRoutes(context) {
   const router = Router();
 
   router.get('/departures', async (req, res) => {
-    res.json(await searchDepartures(context, req.query));
+    sendCompressedJson(res, await searchDepartures(context, req.query));
   });
 
   router.post('/departures', async (req, res) => {

@@ -10,7 +10,6 @@ import {
 import {
   findDeparture,
   findNextBookableDeparture,
-  selectDeparturesInRange,
 } from './departureRepository.js';
 
 /** Returns the earliest `departAt` that is still on sale at `now`. */
@@ -57,10 +56,13 @@ export async function getDeparture({db}, departureId) {
  * date that has a bookable seat.
  * @param {{mode: string, direction: string, date: string}} query
  */
-export async function searchDepartures({db, clock}, {mode, direction, date}) {
+export async function searchDepartures(
+  {db, clock, departureLoader},
+  {mode, direction, date},
+) {
   const salesCutoff = getSalesCutoff(clock.getCurrentTime());
   const endTime = getDayEnd(date);
-  const items = await selectDeparturesInRange(db, {
+  const items = await departureLoader.load({
     mode,
     direction,
     startTime: getDayStart(date),
