@@ -1,0 +1,18 @@
+import {useEffect, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+
+/** Follows the phone's Reduce Motion setting. */
+export function useIsReduceMotionEnabled() {
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsEnabled,
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return isEnabled;
+}
