@@ -1,0 +1,28 @@
+import {ImageBackground, StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import crossingImage from '../../Assets/Images/crossing.jpg';
+import {colors, spacing} from '../../Theme';
+
+const HERO_HEIGHT = 256;
+const CARD_OVERLAP = 36;
+
+/** The ferry artwork at the top of a ScrollContent. The card that follows it overlaps its edge. */
+export function CrossingHero({children}) {
+  const insets = useSafeAreaInsets();
+  return (
+    <ImageBackground
+      source={crossingImage}
+      style={[styles.hero, {height: HERO_HEIGHT + insets.top}]}>
+      {children}
+    </ImageBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    marginHorizontal: -spacing.lg,
+    marginTop: -spacing.sm,
+    marginBottom: -(CARD_OVERLAP + spacing.md),
+    backgroundColor: colors.primaryDark,
+  },
+});
