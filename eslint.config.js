@@ -42,6 +42,10 @@ module.exports = [
     rules: js.configs.recommended.rules,
   },
   {
+    files: ['dev/**/*.js', 'e2e/**/*.js'],
+    languageOptions: {globals: globals.browser},
+  },
+  {
     rules: {
       curly: 'error',
       eqeqeq: 'error',

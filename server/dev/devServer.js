@@ -8,7 +8,6 @@ import {expireBookings} from '../src/modules/bookings/cancellationService.js';
 import {startServer} from '../src/server.js';
 import {AdjustableClock} from './AdjustableClock.js';
 import {createMidtransSimulator} from './midtransSimulator/simulatorRoutes.js';
-import {StubWeatherGateway} from './StubWeatherGateway.js';
 
 // The browser preview is another origin; a phone needs no CORS.
 const PREVIEW_CORS_OPTIONS = {
@@ -22,15 +21,15 @@ const PREVIEW_CORS_OPTIONS = {
  * `GET /dev/sms`, `POST /dev/clock` and the Midtrans simulator under `/dev/midtrans`.
  * @returns {Promise<{context: object, stopServer: () => Promise<void>}>}
  */
-export async function startDevServer({config, smsGateway}) {
+export async function startDevServer({config, smsGateway, weatherGateway}) {
   const clock = new AdjustableClock();
   const context = createContext({
     config,
     clock,
-    logger: pino({level: 'warn'}),
+    logger: pino({level: 'error'}),
     smsGateway,
     paymentGateway: createMidtransGateway(config.midtrans),
-    weatherGateway: new StubWeatherGateway(),
+    weatherGateway,
   });
 
   const app = express();

@@ -9,6 +9,7 @@ import {FakeSmsGateway} from './FakeSmsGateway.js';
 import {insertSampleDepartures} from './sampleData/sampleDepartures.js';
 import {insertSampleListings} from './sampleData/sampleListings.js';
 import {insertTestLogins, TEST_LOGINS} from './sampleData/testLogins.js';
+import {StubWeatherGateway} from './StubWeatherGateway.js';
 
 const SAMPLE_REFILL_INTERVAL_MS = 3_600_000;
 
@@ -25,7 +26,11 @@ await runCommand(async () => {
   const smsGateway = new FakeSmsGateway({
     onMessage: ({phone, text}) => console.log(`SMS to ${phone}: ${text}`),
   });
-  const {context, stopServer} = await startDevServer({config, smsGateway});
+  const {context, stopServer} = await startDevServer({
+    config,
+    smsGateway,
+    weatherGateway: new StubWeatherGateway(),
+  });
   await insertTestLogins(context);
   await insertSampleDepartures(context);
   await insertSampleListings(context);
