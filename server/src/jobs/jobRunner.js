@@ -16,6 +16,8 @@ export function buildWorkerOptions(context) {
     concurrency: CONCURRENT_JOB_COUNT,
     maxPoolSize: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,
+    // Only with batching does a stopping worker wait until each job's result is stored.
+    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     taskList: createTaskList(context),
     logger: new Logger(
       () => (level, message) => context.logger[LOG_LEVELS[level]](message),
