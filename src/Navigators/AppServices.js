@@ -1,12 +1,12 @@
 import {useEffect, useRef} from 'react';
-import {useSelector} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
+import {useAccountSync} from '../Hooks/useAccountSync';
 import {useConnectivity} from '../Hooks/useConnectivity';
-import {
-  selectIsSessionExpired,
-  selectIsSignedIn,
-} from '../Reducers/sessionSlice';
-import {useGetProfileQuery} from '../Services/Api/profileApi';
+import {useDeviceAdapters} from '../Hooks/useDeviceAdapters';
+import {useLiveUpdates} from '../Hooks/useLiveUpdates';
+import {selectIsSessionExpired} from '../Reducers/sessionSlice';
 import {useGetConfigQuery} from '../Services/Api/systemApi';
+import {syncStore} from '../Services/backgroundSync';
 import {navigationRef} from './navigationRef';
 
 // Only a new 401 opens sign-in. At the next launch the saved tickets come first.
@@ -21,12 +21,40 @@ function useSignInOnExpiry() {
   }, [isExpired]);
 }
 
+function openPressedNotification({bookingId}) {
+  if (bookingId) {
+    navigationRef.navigate('BookingDetail', {bookingId});
+  } else {
+    navigationRef.navigate('Inbox');
+  }
+}
+
+function useNotificationPresses() {
+  const {notifications} = useDeviceAdapters();
+  useEffect(() => {
+    notifications
+      .getInitialPress()
+      .then(press => press && openPressedNotification(press));
+    return notifications.subscribeToPress(openPressedNotification);
+  }, [notifications]);
+}
+
+function useBackgroundSync() {
+  const store = useStore();
+  const {backgroundFetch} = useDeviceAdapters();
+  useEffect(() => {
+    backgroundFetch.scheduleTask(() => syncStore(store));
+  }, [backgroundFetch, store]);
+}
+
 /** Runs the work that belongs to no screen, once navigation is ready. It renders nothing. */
 export function AppServices() {
-  const isSignedIn = useSelector(selectIsSignedIn);
   useConnectivity();
   useGetConfigQuery();
-  useGetProfileQuery(undefined, {skip: !isSignedIn});
+  useAccountSync();
+  useLiveUpdates();
+  useBackgroundSync();
+  useNotificationPresses();
   useSignInOnExpiry();
   return null;
 }

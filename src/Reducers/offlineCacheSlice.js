@@ -16,11 +16,16 @@ const SCOPE_LIMITS = {
 export const buildCacheKey = (endpointName, queryArgs) =>
   defaultSerializeQueryArgs({endpointName, queryArgs});
 
+const listNewestFirst = state =>
+  Object.entries(state).sort(
+    ([, first], [, second]) => second.savedAt - first.savedAt,
+  );
+
 function evictOldestEntries(state, scope) {
   const {maxEntryCount, maxSize} = SCOPE_LIMITS[scope];
-  const newestFirst = Object.entries(state)
-    .filter(([, entry]) => entry.scope === scope)
-    .sort(([, first], [, second]) => second.savedAt - first.savedAt);
+  const newestFirst = listNewestFirst(state).filter(
+    ([, entry]) => entry.scope === scope,
+  );
   let totalSize = 0;
   newestFirst.forEach(([key, entry], index) => {
     totalSize += entry.size;
@@ -41,6 +46,9 @@ export const offlineCacheSlice = createSlice({
       }
       evictOldestEntries(state, scope);
     },
+    replaceCachedData(state, {payload: {key, data}}) {
+      Object.assign(state[key], {data, size: JSON.stringify(data).length});
+    },
   },
   extraReducers: builder => {
     builder.addCase(clearPersonalData, state =>
@@ -51,8 +59,17 @@ export const offlineCacheSlice = createSlice({
   },
   selectors: {
     selectCacheEntry: (state, key) => state[key],
+    /** Returns `{argument, data}` for each entry of an endpoint, newest first. */
+    selectCachedQueries: (state, endpointName) =>
+      listNewestFirst(state)
+        .filter(([key]) => key.startsWith(`${endpointName}(`))
+        .map(([key, {data}]) => ({
+          argument: JSON.parse(key.slice(endpointName.length + 1, -1)),
+          data,
+        })),
   },
 });
 
-export const {cacheResponses} = offlineCacheSlice.actions;
-export const {selectCacheEntry} = offlineCacheSlice.selectors;
+export const {cacheResponses, replaceCachedData} = offlineCacheSlice.actions;
+export const {selectCacheEntry, selectCachedQueries} =
+  offlineCacheSlice.selectors;

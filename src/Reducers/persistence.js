@@ -11,6 +11,7 @@ function selectStoredValues(state) {
     [`${STATE_PREFIX}profile`]: state.session.profile,
     [`${STATE_PREFIX}settings`]: state.settings,
     [`${STATE_PREFIX}config`]: state.config,
+    [`${STATE_PREFIX}notifications`]: state.notifications,
   };
   for (const [key, entry] of Object.entries(state.offlineCache)) {
     values[CACHE_PREFIX + key] = entry;

@@ -2,7 +2,9 @@ import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {i18n, selectDeviceLanguage} from '../Localization/i18n';
 import {baseApi} from '../Services/Api/baseApi';
 import {configSlice} from './configSlice';
+import {createListeners} from './listeners';
 import {networkSlice} from './networkSlice';
+import {notificationsSlice} from './notificationsSlice';
 import {offlineCacheSlice} from './offlineCacheSlice';
 import {readSavedState, startPersisting} from './persistence';
 import {sessionSlice} from './sessionSlice';
@@ -12,6 +14,7 @@ const rootReducer = combineSlices(
   baseApi,
   configSlice,
   networkSlice,
+  notificationsSlice,
   offlineCacheSlice,
   sessionSlice,
   settingsSlice,
@@ -31,7 +34,7 @@ export async function loadStore(deviceAdapters) {
         // Both development checks walk the whole offline cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware),
+      }).concat(baseApi.middleware, createListeners()),
   });
   const deviceLanguage = selectDeviceLanguage(
     deviceAdapters.locale.getLanguageCodes(),

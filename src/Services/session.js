@@ -4,8 +4,13 @@ import {
   selectProfile,
   setSession,
 } from '../Reducers/sessionSlice';
+import {
+  ensureInstallationId,
+  selectInstallationId,
+} from '../Reducers/settingsSlice';
 import {authApi} from './Api/authApi';
 import {baseApi} from './Api/baseApi';
+import {profileApi} from './Api/profileApi';
 
 /** A thunk that removes everything personal from the phone. */
 export const eraseLocalAccount =
@@ -25,6 +30,12 @@ export const startSession =
       await dispatch(eraseLocalAccount());
     }
     dispatch(setSession({token, profile}));
+    dispatch(ensureInstallationId());
+    await dispatch(
+      profileApi.endpoints.registerPushToken.initiate(
+        selectInstallationId(getState()),
+      ),
+    );
   };
 
 /** A thunk that signs out. Without a connection the token is discarded, but not revoked. */

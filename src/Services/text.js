@@ -27,3 +27,13 @@ export const groupCharacters = (text, groupSize) =>
 
 /** Joins the parts that are present with a middle dot. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** `SR` for `Siti Rahmawati` */
+export const getInitials = name =>
+  name
+    .trim()
+    .split(/\s+/)
+    .slice(0, 2)
+    .map(word => Array.from(word)[0])
+    .join('')
+    .toUpperCase();

@@ -2,10 +2,7 @@ import {createApi} from '@reduxjs/toolkit/query/react';
 import {setServerReachable} from '../../Reducers/networkSlice';
 import {buildCacheKey, cacheResponses} from '../../Reducers/offlineCacheSlice';
 import {expireSession, selectToken} from '../../Reducers/sessionSlice';
-import {
-  selectClockOffsetMs,
-  setClockOffset,
-} from '../../Reducers/settingsSlice';
+import {getServerTime, setClockOffset} from '../../Reducers/settingsSlice';
 import {sendRequest} from './httpClient';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
@@ -23,7 +20,7 @@ function storeResponse(
   {cacheScope, selectOwnBookings},
   data,
 ) {
-  const savedAt = Date.now() + selectClockOffsetMs(getState());
+  const savedAt = getServerTime(getState());
   if (selectOwnBookings) {
     const entries = selectOwnBookings(data).map(booking => [
       buildCacheKey('getBooking', booking.id),

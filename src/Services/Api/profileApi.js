@@ -1,5 +1,6 @@
 import {setProfile} from '../../Reducers/sessionSlice';
 import {baseApi} from './baseApi';
+import {buildImageUpload} from './httpClient';
 
 /** @typedef {import('./baseApi').Schemas['Profile']} Profile */
 
@@ -24,7 +25,34 @@ export const profileApi = baseApi.injectEndpoints({
       query: data => ({method: 'PATCH', url: '/me', data}),
       onQueryStarted: storeProfile,
     }),
+
+    /** @returns {Profile} */
+    uploadProfilePhoto: build.mutation({
+      query: upload =>
+        buildImageUpload({url: '/me/photo', field: 'photo', ...upload}),
+      onQueryStarted: storeProfile,
+    }),
+
+    /** @returns {Profile} */
+    deleteProfilePhoto: build.mutation({
+      query: () => ({method: 'DELETE', url: '/me/photo'}),
+      onQueryStarted: storeProfile,
+    }),
+
+    registerPushToken: build.mutation({
+      query: pushToken => ({method: 'PATCH', url: '/me', data: {pushToken}}),
+    }),
+
+    requestDeletion: build.mutation({
+      query: () => ({method: 'POST', url: '/me/deletion'}),
+    }),
   }),
 });
 
-export const {useGetProfileQuery, useUpdateProfileMutation} = profileApi;
+export const {
+  useGetProfileQuery,
+  useUpdateProfileMutation,
+  useUploadProfilePhotoMutation,
+  useDeleteProfilePhotoMutation,
+  useRequestDeletionMutation,
+} = profileApi;
