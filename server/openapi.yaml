@@ -1602,7 +1602,7 @@ paths:
       summary: Record a transfer that arrived without a receipt
       description:
         'Repeating a `bankReference` for the booking records nothing more. Problem codes:
-        `receipt_under_review`.'
+        `receipt_under_review`, `bank_reference_used` (recorded with another `receivedIdr`).'
       security:
         - operatorToken: []
       parameters:

@@ -51,8 +51,3 @@ export async function runWithClient(databaseUrl, work) {
     await client.end();
   }
 }
-
-/** Fails with the message of `runWithClient` when the database does not answer. */
-export async function assertDatabaseReachable(databaseUrl) {
-  await runWithClient(databaseUrl, client => client.query('SELECT 1'));
-}

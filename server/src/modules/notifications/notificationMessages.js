@@ -20,12 +20,13 @@ function describeTrip(t, {type, trip, language}) {
 }
 
 // Selects a `body_<variant>` text where the kind has one.
-function getVariant(kind, subject, {note, waveMaxM}) {
+function getVariant(kind, subject, {note, waveMaxM, amountIdr}) {
   const variants = {
     voyage_delayed: subject.trip?.isDepartureTimeUnknown && 'timeUnknown',
     voyage_cancelled:
       (subject.isPaid && 'paid') || (subject.isUnderReview && 'underReview'),
     booking_cancelled: !note && 'reversed',
+    payment_reversed: amountIdr === 0 && 'amountUnknown',
     trip_reminder: waveMaxM && 'waveWarning',
   };
   return variants[kind] || undefined;
