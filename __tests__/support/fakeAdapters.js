@@ -91,3 +91,13 @@ export const createFakeAdapters = () => ({
   backgroundFetch: {scheduleTask: createAsyncStub()},
   eventStream: {openStream: jest.fn(() => jest.fn())},
 });
+
+/** Returns adapters on which `profile` is signed in. */
+export async function createSignedInAdapters(
+  profile,
+  adapters = createFakeAdapters(),
+) {
+  await adapters.keychain.setToken('session-token');
+  await adapters.storage.setItem('v1/state/profile', JSON.stringify(profile));
+  return adapters;
+}

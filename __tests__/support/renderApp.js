@@ -5,7 +5,7 @@ import App from '../../App';
 import {navigationRef} from '../../src/Navigators/navigationRef';
 import {httpClient} from '../../src/Services/Api/httpClient';
 import {CONFIG} from './builders';
-import {createFakeAdapters} from './fakeAdapters';
+import {createFakeAdapters, createSignedInAdapters} from './fakeAdapters';
 
 /** Sunday 10 January, 10:00 WIB. */
 const TEST_START_TIME = '2027-01-10T03:00:00.000Z';
@@ -46,8 +46,7 @@ export async function renderApp({
   adapters = createFakeAdapters(),
 } = {}) {
   if (profile) {
-    await adapters.keychain.setToken('session-token');
-    await adapters.storage.setItem('v1/state/profile', JSON.stringify(profile));
+    await createSignedInAdapters(profile, adapters);
     api.onGet('/me').reply(200, profile);
   }
   api.onAny(/./).reply(404, {code: 'not_found', params: {}});
