@@ -3,6 +3,7 @@ import express from 'express';
 import helmet from 'helmet';
 import {createSessionLoader} from './middleware/authentication.js';
 import {createErrorHandler} from './middleware/errorHandler.js';
+import {sendJson} from './middleware/jsonResponse.js';
 import {createOpenApiValidator} from './middleware/openApiValidator.js';
 import {rejectUnstorableText} from './middleware/unstorableText.js';
 import {createAuthRoutes} from './modules/auth/authRoutes.js';
@@ -56,6 +57,7 @@ export function createApp(context, {validateResponses = false} = {}) {
   const app = express();
   app.set('trust proxy', context.config.trustProxyHops);
   app.set('etag', false);
+  app.response.json = sendJson;
 
   app.use(helmet({crossOriginResourcePolicy: {policy: 'same-site'}}));
   app.use(compression());

@@ -1,33 +1,13 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {fileURLToPath} from 'node:url';
+import {buildEnvironment} from '../cli/environment.js';
 import {findFreePort} from './testContext.js';
 
 const PRODUCTION_ENTRY_URL = new URL('../../src/main.js', import.meta.url);
 
-const buildEnvironment = ({config, gatewayUrl, port}) => ({
-  NODE_ENV: 'production',
-  DATABASE_URL: config.databaseUrl,
-  HOST: '127.0.0.1',
-  PORT: port,
-  PUBLIC_URL: `http://127.0.0.1:${port}`,
-  AUTH_SECRET: config.authSecret,
-  UPLOAD_DIRECTORY: config.uploadDirectory,
-  TRUST_PROXY_HOPS: config.trustProxyHops,
-  SUPPORT_PHONE: config.supportPhone,
-  BANK_NAME: config.bankAccount.bankName,
-  BANK_ACCOUNT_NUMBER: config.bankAccount.accountNumber,
-  BANK_ACCOUNT_HOLDER: config.bankAccount.accountHolder,
-  KANNEL_URL: gatewayUrl,
-  KANNEL_USERNAME: 'stub',
-  KANNEL_PASSWORD: 'stub',
-  SMS_SENDER: 'stub',
-  MIDTRANS_SERVER_KEY: 'stub',
-  MIDTRANS_SNAP_URL: gatewayUrl,
-  MIDTRANS_API_URL: gatewayUrl,
-  BMKG_BASE_URL: gatewayUrl,
-  LOG_LEVEL: 'info',
-});
+/** The `application_name` of a server process's database connections. */
+export const SERVER_APPLICATION_NAME = 'server-process';
 
 function waitUntilListening(child) {
   return new Promise((resolve, reject) => {
@@ -53,14 +33,28 @@ export async function startServerProcess({
   entryUrl = PRODUCTION_ENTRY_URL,
 }) {
   const port = await findFreePort();
+  const url = `http://127.0.0.1:${port}`;
+  const environment = buildEnvironment({
+    NODE_ENV: 'production',
+    DATABASE_URL: config.databaseUrl,
+    PGAPPNAME: SERVER_APPLICATION_NAME,
+    PORT: port,
+    PUBLIC_URL: url,
+    UPLOAD_DIRECTORY: config.uploadDirectory,
+    KANNEL_URL: gatewayUrl,
+    MIDTRANS_SNAP_URL: gatewayUrl,
+    MIDTRANS_API_URL: gatewayUrl,
+    BMKG_BASE_URL: gatewayUrl,
+    LOG_LEVEL: 'info',
+  });
   const child = spawn(process.execPath, [fileURLToPath(entryUrl)], {
-    env: {...process.env, ...buildEnvironment({config, gatewayUrl, port})},
+    env: {...process.env, ...environment},
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const pendingExit = once(child, 'exit');
   await waitUntilListening(child);
   return {
-    url: `http://127.0.0.1:${port}`,
+    url,
     pid: child.pid,
     async stopProcess(signal) {
       child.kill(signal);

@@ -1,5 +1,4 @@
 import {Router} from 'express';
-import {sendCompressedJson} from '../../lib/compressedJson.js';
 import {searchBookings} from './bookingSearchService.js';
 import {
   getBooking,
@@ -25,7 +24,7 @@ export function createBookingRoutes(context) {
       idempotencyKey,
       req.body,
     );
-    sendCompressedJson(res.status(201), booking);
+    res.status(201).json(booking);
   });
 
   router.get('/bookings', async (req, res) => {

@@ -1,5 +1,4 @@
 import {Router} from 'express';
-import {sendCompressedJson} from '../../lib/compressedJson.js';
 import {searchDepartures} from './departureService.js';
 import {createSchedule, previewSchedule} from './scheduleService.js';
 import {
@@ -18,7 +17,7 @@ export function createDepartureRoutes(context) {
   const router = Router();
 
   router.get('/departures', async (req, res) => {
-    sendCompressedJson(res, await searchDepartures(context, req.query));
+    res.json(await searchDepartures(context, req.query));
   });
 
   router.post('/departures', async (req, res) => {
