@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import {BUSINESS_RULES} from '../../businessRules.js';
 import {queryRows} from '../../db/query.js';
 
 export function selectIdsByReference(db, bookingReference) {
@@ -13,9 +14,9 @@ export function selectIdsByPhone(db, phone, limit) {
   return queryRows(
     db,
     sql`
-      SELECT bookings.id, created_at
-      FROM booking_passengers JOIN bookings ON bookings.id = booking_id
-      WHERE phone = ${phone}
+      (SELECT bookings.id, created_at
+        FROM booking_passengers JOIN bookings ON bookings.id = booking_id
+        WHERE phone = ${phone} ORDER BY sequence_number DESC LIMIT ${limit * BUSINESS_RULES.maxPassengerCount})
       UNION
       SELECT bookings.id, created_at
       FROM profiles JOIN bookings ON profile_id = profiles.id

@@ -147,11 +147,14 @@ export function selectVoyagesInRange(
   db,
   {startTime, endTime, includesUnknownTime},
 ) {
+  // The subquery lets each side of OR use an index; a plain condition scans all past departures.
   return selectVoyages(
     db,
     sql`
-      depart_at < ${endTime} AND (
-        depart_at >= ${startTime}
-        OR (${includesUnknownTime} AND status = 'delayed' AND is_departure_time_unknown))`,
+      (depart_at >= ${startTime} AND depart_at < ${endTime})
+      OR departures.id = ANY(ARRAY(
+        SELECT id FROM departures
+        WHERE ${includesUnknownTime} AND status = 'delayed' AND is_departure_time_unknown
+          AND depart_at < ${endTime}))`,
   );
 }
