@@ -1,0 +1,62 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {formatTime} from '../../../Services/dateTime';
+import {formatFullId} from '../../../Services/manifest';
+import {joinDetails} from '../../../Services/text';
+import {spacing} from '../../../Theme';
+import {BOOKING_STATUS_STYLES} from '../../Cards/BookingStatusChip';
+import {AppText} from '../../Common/AppText';
+import {Button} from '../../Common/Button';
+import {Card} from '../../Common/Card';
+import {Column, Row} from '../../Common/Layout';
+import {StatusChip} from '../../Common/StatusChip';
+
+/** One passenger, with Check in or the booking's state. Memoised: a manifest has hundreds of rows. */
+export const ManifestRow = memo(function ManifestRowContent({
+  entry,
+  isDisabled,
+  onCheckIn,
+}) {
+  const {t} = useTranslation();
+  const {fullName, bookingStatus, bookingReference, checkedInAt} = entry;
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <Column isFlexible>
+          <AppText variant="bodyStrong">{fullName}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {joinDetails(t(`trip.classes.${entry.class}`), bookingReference)}
+          </AppText>
+        </Column>
+        {bookingStatus === 'confirmed' && (
+          <Button
+            isCompact
+            variant="tonal"
+            title={t('checkIn.submit')}
+            aria-label={`${t('checkIn.submit')} ${fullName}`}
+            isDisabled={isDisabled}
+            onPress={() => onCheckIn(entry)}
+          />
+        )}
+      </Row>
+      <Row gap="sm" isSpread isWrapping>
+        <AppText variant="caption">{formatFullId(entry)}</AppText>
+        {bookingStatus !== 'confirmed' && (
+          <StatusChip
+            {...BOOKING_STATUS_STYLES[bookingStatus]}
+            label={
+              checkedInAt
+                ? t('manifest.checkedInAt', {time: formatTime(checkedInAt)})
+                : t(`trip.bookingStatuses.${bookingStatus}`)
+            }
+          />
+        )}
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.none, paddingVertical: spacing.md},
+});

@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {ConfirmDialog} from '../../../Components/Common/ConfirmDialog';
+import {useToast} from '../../../Components/Common/Toast';
+import {ClassFields} from '../../../Components/Operator/Schedules/ClassFields';
+import {RouteFields} from '../../../Components/Operator/Schedules/RouteFields';
+import {ScheduleFormFrame} from '../../../Components/Operator/Schedules/ScheduleFormFrame';
+import {TimeFields} from '../../../Components/Operator/Schedules/TimeFields';
+import {
+  useFetchLatestVoyageMutation,
+  useUpdateVoyageMutation,
+} from '../../../Services/Api/voyagesApi';
+import {
+  buildVoyageInput,
+  buildVoyageValues,
+  willNotifyTravellers,
+} from '../../../Services/voyageForm';
+import {formatVoyageSubtitle} from '../../../Services/voyages';
+
+/** Edits one voyage, and asks first when that notifies travellers. Route params: `{voyage}`. */
+export function EditVoyageScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const {voyage} = route.params;
+  const [fetchVoyage, latestVoyage] = useFetchLatestVoyageMutation();
+  const [updateVoyage, update] = useUpdateVoyageMutation();
+  const [unconfirmedInput, setUnconfirmedInput] = useState(null);
+  const form = useForm({
+    mode: 'onTouched',
+    defaultValues: buildVoyageValues(voyage),
+  });
+
+  async function saveVoyage(input) {
+    const {data} = await updateVoyage({voyageId: voyage.id, ...input});
+    if (data) {
+      setUnconfirmedInput(null);
+      showToast(t('schedules.edit.done'));
+      navigation.popTo('Voyage', {voyageId: voyage.id});
+    }
+  }
+
+  async function handleSubmit(values) {
+    update.reset();
+    const input = buildVoyageInput(values);
+    const {data} = await fetchVoyage(voyage.id);
+    if (!data) {
+      return;
+    }
+    if (willNotifyTravellers(data, input)) {
+      setUnconfirmedInput(input);
+    } else {
+      await saveVoyage(input);
+    }
+  }
+
+  return (
+    <ScheduleFormFrame
+      form={form}
+      title={t('schedules.edit.action')}
+      subtitle={formatVoyageSubtitle(voyage)}
+      submitTitle={t('common.save')}
+      error={!unconfirmedInput && (latestVoyage.error ?? update.error)}
+      onSubmit={handleSubmit}
+      onBack={navigation.goBack}>
+      <RouteFields form={form} />
+      <TimeFields control={form.control} savedDepartAt={voyage.departAt} />
+      <ClassFields control={form.control} savedClasses={voyage.classes} />
+      {unconfirmedInput && (
+        <ConfirmDialog
+          variant="primary"
+          title={t('schedules.edit.dialogTitle')}
+          message={t('schedules.edit.dialogMessage', {
+            count: latestVoyage.data.activeBookingCount,
+          })}
+          confirmTitle={t('schedules.edit.confirm')}
+          cancelTitle={t('common.discard.cancel')}
+          isLoading={update.isLoading}
+          error={update.error}
+          onConfirm={() => saveVoyage(unconfirmedInput)}
+          onClose={() => setUnconfirmedInput(null)}
+        />
+      )}
+    </ScheduleFormFrame>
+  );
+}

@@ -1,0 +1,60 @@
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../../Components/Common/Card';
+import {useToast} from '../../../Components/Common/Toast';
+import {DepartureFields} from '../../../Components/Operator/Schedules/DepartureFields';
+import {EffectBanner} from '../../../Components/Operator/Schedules/EffectBanner';
+import {ScheduleFormFrame} from '../../../Components/Operator/Schedules/ScheduleFormFrame';
+import {useServerNow} from '../../../Hooks/useServerNow';
+import {useResumeVoyageMutation} from '../../../Services/Api/voyagesApi';
+import {getWibDate, isBefore} from '../../../Services/dateTime';
+import {buildNewTimeValues, getDepartAt} from '../../../Services/voyageForm';
+import {formatVoyageSubtitle} from '../../../Services/voyages';
+
+/** Returns a delayed voyage to `scheduled`, at a time that is still ahead. Route params: `{voyage}`. */
+export function ResumeVoyageScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const now = useServerNow();
+  const today = getWibDate(now);
+  const {voyage} = route.params;
+  const [resumeVoyage, {error}] = useResumeVoyageMutation();
+  const form = useForm({
+    mode: 'onTouched',
+    defaultValues: buildNewTimeValues(voyage, today),
+  });
+
+  async function handleSubmit(values) {
+    const {data} = await resumeVoyage({
+      voyageId: voyage.id,
+      departAt: getDepartAt(values),
+    });
+    if (data) {
+      showToast(t('schedules.resume.done'));
+      navigation.popTo('Voyage', {voyageId: voyage.id});
+    }
+  }
+
+  return (
+    <ScheduleFormFrame
+      form={form}
+      title={t('schedules.resume.action')}
+      subtitle={formatVoyageSubtitle(voyage)}
+      submitTitle={t('schedules.resume.submit')}
+      error={error}
+      onSubmit={handleSubmit}
+      onBack={navigation.goBack}>
+      <EffectBanner voyage={voyage} message={t('schedules.resume.effect')} />
+      <Card>
+        <DepartureFields
+          control={form.control}
+          minDate={today}
+          timeHint={t('schedules.keepsDuration')}
+          validateDepartAt={departAt =>
+            isBefore(now, departAt) || t('errors.departure_in_past')
+          }
+        />
+      </Card>
+    </ScheduleFormFrame>
+  );
+}

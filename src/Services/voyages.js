@@ -1,0 +1,55 @@
+import {i18n} from '../Localization/i18n';
+import {formatTime} from './dateTime';
+import {joinDetails} from './text';
+import {formatRoute, formatTripTime} from './tripText';
+
+/** @typedef {import('./Api/baseApi').Schemas['Voyage']} Voyage */
+
+const ACTIONS_BY_STATUS = {
+  scheduled: ['edit', 'copy', 'delay', 'cancel'],
+  delayed: ['edit', 'copy', 'delay', 'resume', 'cancel'],
+  departed: ['copy', 'delay', 'cancel'],
+  cancelled: ['copy'],
+};
+
+/**
+ * Lists the schedule changes that a voyage's state allows.
+ * @param {Voyage} voyage
+ */
+export function listVoyageActions({status, isDeletable}) {
+  const actions = ACTIONS_BY_STATUS[status];
+  return isDeletable ? [...actions, 'delete'] : actions;
+}
+
+/**
+ * Returns the voyage that boards next, if any has a known time and has not left.
+ * @param {Voyage[]} voyages In order of `departAt`.
+ */
+export const findNextVoyage = voyages =>
+  voyages.find(
+    ({status, isDepartureTimeUnknown}) =>
+      ['scheduled', 'delayed'].includes(status) && !isDepartureTimeUnknown,
+  );
+
+/** `09:00 Gresik to Bawean`, or the route alone while the time is unknown. */
+export const formatVoyageTitle = voyage =>
+  voyage.isDepartureTimeUnknown
+    ? formatRoute(voyage)
+    : `${formatTime(voyage.departAt)} ${formatRoute(voyage)}`;
+
+/** `Bahari Lestari · Tue 12 Jan · 09:00 WIB` */
+export const formatVoyageSubtitle = voyage =>
+  joinDetails(
+    voyage.vesselOrFlightNo,
+    formatTripTime({type: voyage.mode, trip: voyage, startAt: voyage.departAt}),
+  );
+
+/** `268 of 300 seats sold`, summed over `classes`. */
+export function formatSeatsSold(classes) {
+  const sumField = field =>
+    classes.reduce((sum, seatClass) => sum + seatClass[field], 0);
+  return i18n.t('operator.seatsSold', {
+    seatsSold: sumField('seatsSold'),
+    count: sumField('capacity'),
+  });
+}
