@@ -54,6 +54,15 @@ export const test = baseTest.extend({
     expect(await findInvariantViolations(server.db)).toEqual([]);
   },
 
+  /** Another person's phone. It depends on `app`, which resets the server. */
+  secondApp: async ({app, browser}, use) => {
+    const context = await browser.newContext({
+      viewport: app.page.viewportSize(),
+    });
+    await use(new AppDriver(await context.newPage()));
+    await context.close();
+  },
+
   t: async ({locale}, use) => use(await loadTranslator(locale)),
 });
 

@@ -14,11 +14,9 @@ export async function loadTranslator(language) {
       JSON.parse(readFileSync(new URL(name, directory))),
     ]),
   );
-  return i18next
-    .createInstance()
-    .init({
-      lng: language,
-      resources: {[language]: {translation}},
-      interpolation: {escapeValue: false},
-    });
+  return i18next.createInstance().init({
+    lng: language,
+    resources: {[language]: {translation}},
+    interpolation: {escapeValue: false},
+  });
 }
