@@ -35,8 +35,8 @@ function NumberGrid({label, numbers, value, onChange}) {
   );
 }
 
-/** A sheet that picks an `HH:mm` time of day in WIB, to the minute. */
-export function TimeSheet({title, value, onChange, onClose}) {
+/** A sheet that picks an `HH:mm` time of day in WIB, to the minute. `children` go above it. */
+export function TimeSheet({title, value, onChange, onClose, children}) {
   const {t} = useTranslation();
   const [[hour, minute], setTime] = useState(
     (value || '09:00').split(':').map(Number),
@@ -53,6 +53,7 @@ export function TimeSheet({title, value, onChange, onClose}) {
       title={title}
       onClose={onClose}
       footer={<Button title={t('common.done')} onPress={handleConfirm} />}>
+      {children}
       <Row isSpread>
         <IconButton
           variant="tonal"
