@@ -10,10 +10,11 @@ export function insertPayment(
     db,
     sql`
       INSERT INTO payments (
-        booking_id, method, amount_idr, provider_ref, next_reconciliation_at, created_at)
+        booking_id, booking_type, method, amount_idr, provider_ref, next_reconciliation_at,
+        created_at)
       VALUES (
-        ${booking.id}, ${method}, ${booking.totalIdr}, ${providerRef}, ${nextReconciliationAt},
-        ${now})
+        ${booking.id}, ${booking.type}, ${method}, ${booking.totalIdr}, ${providerRef},
+        ${nextReconciliationAt}, ${now})
       RETURNING *`,
   );
 }

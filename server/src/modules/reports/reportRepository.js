@@ -21,9 +21,9 @@ export function selectReceivedTotals(db, {startTime, endTime}) {
   return queryRows(
     db,
     sql`
-      SELECT (received_at AT TIME ZONE INTERVAL '+07:00')::date AS date, method, type,
-        sum(received_idr) AS amount_idr, count(*) AS payment_count
-      FROM payments JOIN bookings ON bookings.id = booking_id
+      SELECT (received_at AT TIME ZONE INTERVAL '+07:00')::date AS date, method,
+        booking_type AS type, sum(received_idr) AS amount_idr, count(*) AS payment_count
+      FROM payments
       WHERE received_at >= ${startTime} AND received_at < ${endTime}
       GROUP BY date, method, type`,
   );
