@@ -1,23 +1,47 @@
 import sql from 'sql-template-tag';
 import {queryRows} from '../db/query.js';
+import {addTime} from '../lib/wibTime.js';
 
 // With the queue's exponential backoff, 12 attempts span about 16 hours.
 const MAX_ATTEMPT_COUNT = 12;
 // Scheduled jobs have priority 0 and run first, so an SMS backlog cannot delay expiry.
 const QUEUED_JOB_PRIORITY = 1;
+// Far above the timeouts of the gateway calls that an SMS or a refund job makes.
+const ABANDONED_JOB_AGE_MINUTES = 2;
 
 /**
- * Adds a retried job. In a transaction, the job exists only if that transaction commits.
+ * Adds retried jobs. In a transaction, they exist only if that transaction commits.
  * @param {string} taskName A key of `createTaskList`.
- * @param {object} payload Stays in the database if every attempt fails.
- * @param {string} [jobKey] The job replaces an unfinished one that has the same key.
+ * @param {{payload: object, jobKey?: string}[]} jobs A payload stays in the database if every
+ *   attempt fails. A job replaces an unfinished one that has the same `jobKey`.
  */
-export async function enqueueJob(db, taskName, payload, jobKey) {
+export async function enqueueJobs(db, taskName, jobs) {
+  const jobSpecs = jobs.map(({payload, jobKey}) => ({
+    identifier: taskName,
+    payload,
+    job_key: jobKey,
+    max_attempts: MAX_ATTEMPT_COUNT,
+    priority: QUEUED_JOB_PRIORITY,
+  }));
   await queryRows(
     db,
-    sql`SELECT id FROM graphile_worker.add_job(
-      ${taskName}, ${JSON.stringify(payload)}::json, job_key => ${jobKey},
-      max_attempts => ${MAX_ATTEMPT_COUNT}, priority => ${QUEUED_JOB_PRIORITY})`,
+    sql`
+      SELECT FROM graphile_worker.add_jobs(ARRAY(
+        SELECT json_populate_recordset(NULL::graphile_worker.job_spec, ${JSON.stringify(jobSpecs)})))`,
+  );
+}
+
+/**
+ * Returns to the queue the jobs of an instance that died while it ran a job of `enqueueJobs`.
+ * graphile-worker itself keeps them locked for 4 hours.
+ */
+export async function unlockAbandonedJobs(db, now) {
+  await queryRows(
+    db,
+    sql`
+      SELECT graphile_worker.force_unlock_workers(array_agg(locked_by)) FROM graphile_worker.jobs
+      WHERE priority = ${QUEUED_JOB_PRIORITY}
+        AND locked_at < ${addTime(now, -ABANDONED_JOB_AGE_MINUTES, 'minutes')}`,
   );
 }
 

@@ -10,6 +10,7 @@ import {
 } from '../modules/payments/cardService.js';
 import {notifyOverdueReviews} from '../modules/payments/reviewService.js';
 import {refreshForecasts} from '../modules/weather/weatherService.js';
+import {unlockAbandonedJobs} from './jobQueue.js';
 
 const SECOND_EXPIRY_PASS_DELAY_MS = 30_000;
 
@@ -19,6 +20,7 @@ export const CRONTAB = `
 * * * * * markVoyagesDeparted ?max=1
 * * * * * notifyOverdueReviews ?max=1
 * * * * * reconcileCardPayments ?max=1
+* * * * * unlockAbandonedJobs ?max=1
 5 * * * * refreshForecasts ?max=1
 0 11-15 * * * sendTripReminders ?max=3
 0 19 * * * eraseDeletedProfiles ?fill=1d
@@ -43,6 +45,8 @@ export function createTaskList(context) {
     markVoyagesDeparted: () => markVoyagesDeparted(context),
     notifyOverdueReviews: () => notifyOverdueReviews(context),
     reconcileCardPayments: () => reconcileCardPayments(context),
+    // The queue runs on real time, not on the business clock.
+    unlockAbandonedJobs: () => unlockAbandonedJobs(context.db, new Date()),
     refreshForecasts: () => refreshForecasts(context),
     sendTripReminders: () => sendTripReminders(context),
     eraseDeletedProfiles: () => eraseDeletedProfiles(context),

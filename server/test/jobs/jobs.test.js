@@ -1,6 +1,6 @@
 import {parseCrontab, runOnce} from 'graphile-worker';
 import {describe, expect, it, onTestFinished} from 'vitest';
-import {enqueueJob} from '../../src/jobs/jobQueue.js';
+import {enqueueJobs} from '../../src/jobs/jobQueue.js';
 import {buildWorkerOptions, startJobRunner} from '../../src/jobs/jobRunner.js';
 import {createTaskList, CRONTAB} from '../../src/jobs/taskList.js';
 import {insertDeparture, insertTraveller} from '../support/factories.js';
@@ -55,7 +55,7 @@ describe('job runner', () => {
     const recordTask = (payload, {job}) => {
       taskNames.push(job.task_identifier);
     };
-    await enqueueJob(testContext.db, 'sendBookingSms', {});
+    await enqueueJobs(testContext.db, 'sendBookingSms', [{payload: {}}]);
     await addScheduledJob('expireBookings');
 
     await runOnce({

@@ -3,7 +3,7 @@ import {ConflictError} from '../../lib/errors.js';
 import {requireLine} from '../../lib/text.js';
 import {notifyTravellers} from '../notifications/notificationService.js';
 import {selectAppliedPayments} from '../payments/paymentRepository.js';
-import {createRefund} from '../refunds/refundService.js';
+import {createRefunds} from '../refunds/refundService.js';
 import {selectOverdueUnpaidBookings} from './bookingRepository.js';
 import {getBooking, getOwnBooking} from './bookingService.js';
 import {isActive, isPaid} from './bookingStatus.js';
@@ -88,12 +88,14 @@ export async function cancelAndRefundBookings(
     .filter(({status}) => isPaid(status))
     .map(({id}) => id);
   const payments = await selectAppliedPayments(transaction.db, paidBookingIds);
-  for (const payment of payments) {
-    await createRefund(transaction, payment, {
-      amountIdr: payment.amountIdr,
+  await createRefunds(
+    transaction,
+    payments.map(({id, amountIdr}) => ({
+      paymentId: id,
+      amountIdr,
       reason: refundReason,
-    });
-  }
+    })),
+  );
 }
 
 /**

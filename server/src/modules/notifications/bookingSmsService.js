@@ -1,4 +1,4 @@
-import {enqueueJob, removeJobs} from '../../jobs/jobQueue.js';
+import {enqueueJobs, removeJobs} from '../../jobs/jobQueue.js';
 import {selectMessageSubjects} from './notificationRepository.js';
 
 const PHONE_FIELDS = ['contactPhone', 'accountPhone'];
@@ -6,22 +6,22 @@ const SMS_VALIDITY_MINUTES = 24 * 60;
 
 const getJobKey = (bookingId, phoneField) => `sms:${bookingId}:${phoneField}`;
 
-/**
- * Queues an SMS to a booking's contact phone and account phone. It replaces an unsent one:
- * a retried "delayed" must not arrive after "cancelled".
- * @param {object} subject A row of `selectMessageSubjects`.
- */
-export async function enqueueBookingSms({db}, subject, text) {
+function buildJobs({subject, text}) {
   const {id: bookingId, accountPhone, contactPhone} = subject;
   const hasTwoPhones = accountPhone && accountPhone !== contactPhone;
-  for (const phoneField of hasTwoPhones ? PHONE_FIELDS : ['contactPhone']) {
-    await enqueueJob(
-      db,
-      'sendBookingSms',
-      {bookingId, phoneField, text},
-      getJobKey(bookingId, phoneField),
-    );
-  }
+  return (hasTwoPhones ? PHONE_FIELDS : ['contactPhone']).map(phoneField => ({
+    payload: {bookingId, phoneField, text},
+    jobKey: getJobKey(bookingId, phoneField),
+  }));
+}
+
+/**
+ * Queues each SMS to its booking's contact phone and account phone. It replaces an unsent one:
+ * a retried "delayed" must not arrive after "cancelled".
+ * @param {{subject: object, text: string}[]} messages `subject` is a row of `selectMessageSubjects`.
+ */
+export function enqueueBookingSms({db}, messages) {
+  return enqueueJobs(db, 'sendBookingSms', messages.flatMap(buildJobs));
 }
 
 /**

@@ -43,6 +43,7 @@ export async function notifyTravellers(
   details = {},
 ) {
   const bookingIds = bookings.map(({id}) => id);
+  const smsMessages = [];
   for (const subject of await selectMessageSubjects(
     transaction.db,
     bookingIds,
@@ -56,13 +57,10 @@ export async function notifyTravellers(
         bookingId: subject.id,
       });
     }
-    if (SMS_KINDS.includes(kind)) {
-      await enqueueBookingSms(
-        transaction,
-        subject,
-        `Layar Bawean: ${message.body}`,
-      );
-    }
+    smsMessages.push({subject, text: `Layar Bawean: ${message.body}`});
+  }
+  if (SMS_KINDS.includes(kind)) {
+    await enqueueBookingSms(transaction, smsMessages);
   }
 }
 

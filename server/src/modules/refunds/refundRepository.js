@@ -4,14 +4,16 @@ import {queryRow, queryRows} from '../../db/query.js';
 
 const WAITS_FOR_OPERATOR = sql`status = 'requested' AND (method = 'transfer' OR is_provider_refused)`;
 
-export function insertRefund(db, payment, {amountIdr, reason, now}) {
-  return queryRow(
+/** @param {{paymentId: string, amountIdr: number, reason: string}[]} refunds */
+export function insertRefunds(db, refunds, now) {
+  return queryRows(
     db,
     sql`
       INSERT INTO refunds (booking_id, payment_id, method, amount_idr, reason, status, created_at)
-      VALUES (
-        ${payment.bookingId}, ${payment.id}, ${payment.method}, ${amountIdr}, ${reason},
-        'unclaimed', ${now})
+      SELECT booking_id, payments.id, method, "amountIdr", reason, 'unclaimed', ${now}
+      FROM json_to_recordset(${JSON.stringify(refunds)})
+        AS refund ("paymentId" uuid, "amountIdr" bigint, reason text)
+      JOIN payments ON payments.id = "paymentId"
       RETURNING *`,
   );
 }

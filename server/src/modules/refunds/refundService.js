@@ -1,7 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
 import {buildPage} from '../../db/pagination.js';
 import {runTransaction} from '../../db/transaction.js';
-import {enqueueJob} from '../../jobs/jobQueue.js';
+import {enqueueJobs} from '../../jobs/jobQueue.js';
 import {
   ConflictError,
   InvalidRequestError,
@@ -15,7 +15,7 @@ import {notifyTravellers} from '../notifications/notificationService.js';
 import {parseBankAccount} from './bankAccountValidation.js';
 import {
   findRefund,
-  insertRefund,
+  insertRefunds,
   markRefundCompleted,
   markRefundRequested,
   selectRefundQueue,
@@ -46,7 +46,9 @@ export async function lockRefund({db}, refundId) {
 
 async function startRefund({db, clock}, refund, bankAccount) {
   if (refund.method === 'card' && refund.status === 'unclaimed') {
-    await enqueueJob(db, 'refundCardPayment', {refundId: refund.id});
+    await enqueueJobs(db, 'refundCardPayment', [
+      {payload: {refundId: refund.id}},
+    ]);
   }
   return markRefundRequested(db, refund.id, {
     bankAccount,
@@ -55,23 +57,25 @@ async function startRefund({db, clock}, refund, bankAccount) {
 }
 
 /**
- * Records that money from a payment is owed. A card refund starts at once, unless the
- * traveller may still choose to rebook. The caller holds the booking's lock.
- * @param {{amountIdr: number, reason: string}} details
+ * Records that money from payments is owed. A card refund starts at once, unless the
+ * traveller may still choose to rebook. The caller holds the bookings' locks.
+ * @param {{paymentId: string, amountIdr: number, reason: string}[]} refunds
  */
-export async function createRefund(transaction, payment, details) {
-  const refund = await insertRefund(transaction.db, payment, {
-    ...details,
-    now: transaction.clock.getCurrentTime(),
-  });
-  if (refund.method === 'card' && refund.reason !== 'voyage_cancelled') {
-    await startRefund(transaction, refund);
+export async function createRefunds(transaction, refunds) {
+  const now = transaction.clock.getCurrentTime();
+  for (const refund of await insertRefunds(transaction.db, refunds, now)) {
+    if (refund.method === 'card' && refund.reason !== 'voyage_cancelled') {
+      await startRefund(transaction, refund);
+    }
   }
 }
 
-/** Like `createRefund`, and notifies the traveller. */
+/**
+ * Creates one refund, and notifies the traveller.
+ * @param {{amountIdr: number, reason: string}} details
+ */
 export async function createAnnouncedRefund(transaction, payment, details) {
-  await createRefund(transaction, payment, details);
+  await createRefunds(transaction, [{paymentId: payment.id, ...details}]);
   await notifyTravellers(
     transaction,
     [{id: payment.bookingId}],
