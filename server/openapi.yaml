@@ -267,7 +267,7 @@ paths:
       summary: Delay a voyage
       description:
         'Without `departAt` the new time is unknown. Without `arriveAt` the duration is kept.
-        Problem codes: `voyage_not_editable`, `arrival_before_departure`.'
+        Problem codes: `voyage_not_editable`, `arrival_before_departure`, `departure_in_past`.'
       security:
         - operatorToken: []
       parameters:
