@@ -24,7 +24,11 @@ export class AppDriver {
     await this.page.addInitScript(
       state => {
         window.previewOptions = state.options;
-        if (state.session && localStorage.length === 0) {
+        if (
+          window === window.top &&
+          state.session &&
+          localStorage.length === 0
+        ) {
           localStorage.setItem('keychain/token', state.session.token);
           localStorage.setItem(
             'v1/state/profile',
