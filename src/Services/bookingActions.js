@@ -9,6 +9,7 @@ const ROUTE_NAMES = {
   ticket: 'Ticket',
   rebook: 'Rebooking',
   claimRefund: 'BookingDetail',
+  trackRefund: 'BookingDetail',
   details: 'BookingDetail',
 };
 
@@ -26,7 +27,12 @@ function getInactiveBookingAction(booking) {
   if (canRebook(booking)) {
     return 'rebook';
   }
-  return booking.refunds.some(canClaimRefund) ? 'claimRefund' : 'details';
+  if (booking.refunds.some(canClaimRefund)) {
+    return 'claimRefund';
+  }
+  return booking.refunds.some(({status}) => status === 'requested')
+    ? 'trackRefund'
+    : 'details';
 }
 
 /**

@@ -1,7 +1,7 @@
 import {i18n} from '../Localization/i18n';
 import {formatDateTime} from './dateTime';
 import {groupCharacters, joinDetails} from './text';
-import {formatDisruption, formatTripTime, formatTripTitle} from './tripText';
+import {formatTripTime, formatTripTitle} from './tripText';
 
 /** @typedef {import('./Api/baseApi').Schemas['Booking']} Booking */
 
@@ -31,7 +31,9 @@ export const formatVesselAndClass = departure =>
 export function describeCancellation({statusReason, statusHistory, trip}) {
   if (statusReason === 'voyage_cancelled') {
     return {
-      title: formatDisruption({...trip, statusNote: null}),
+      title: i18n.t('bookings.cancelledBecause', {
+        reason: i18n.t(`trip.statusReasons.${trip.statusReason}`),
+      }),
       message: trip.statusNote,
     };
   }

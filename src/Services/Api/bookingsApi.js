@@ -48,6 +48,16 @@ export const bookingsApi = baseApi.injectEndpoints({
       extraOptions: {cacheScope: 'personal'},
     }),
 
+    /** @returns {{items: import('./baseApi').Schemas['Departure'][], nextCursor: string | null}} */
+    listRebookingOptions: build.infiniteQuery({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({queryArg: bookingId, pageParam: cursor}) => ({
+        url: `/bookings/${bookingId}/rebooking-options`,
+        params: {cursor},
+      }),
+      providesTags: ['Departures'],
+    }),
+
     /** @param {{idempotencyKey: string, input: import('./baseApi').Schemas['BookingInput']}} checkout */
     createBooking: build.mutation(
       buildBookingMutation(({idempotencyKey, input}) => ({
@@ -75,8 +85,12 @@ export const bookingsApi = baseApi.injectEndpoints({
   }),
 });
 
-export const {listUpcomingBookings, listPastBookings, getBooking} =
-  bookingsApi.endpoints;
+export const {
+  listUpcomingBookings,
+  listPastBookings,
+  getBooking,
+  listRebookingOptions,
+} = bookingsApi.endpoints;
 export const {
   useCreateBookingMutation,
   useCancelUnpaidBookingMutation,
