@@ -4,9 +4,11 @@ import {
   insertVoyage,
 } from '../../server/test/support/factories.js';
 import {postVoyageCancellation} from '../../server/test/support/requests.js';
+import {storeSampleForecast} from '../support/forecasts.js';
 import {test} from './fixtures.js';
 
 test('search', async ({app, t, captureScreen, captureRequestStates}) => {
+  await storeSampleForecast();
   await insertVoyage({
     classes: [
       {class: 'economy', fareIdr: 90_000, capacity: 0},
@@ -57,4 +59,23 @@ test('search', async ({app, t, captureScreen, captureRequestStates}) => {
   await app.restartApp();
   await openScreen();
   await captureScreen('search-offline');
+});
+
+test('search wave banners', async ({app, captureScreen}) => {
+  await storeSampleForecast();
+  const departureTimes = {
+    calm: '2027-01-11T02:00:00Z',
+    'danger-overnight': '2027-01-12T16:00:00Z',
+    'no-forecast': '2027-01-14T02:00:00Z',
+  };
+  await app.launchApp();
+  for (const [state, departAt] of Object.entries(departureTimes)) {
+    await insertDeparture({departAt});
+    await app.restartApp();
+    await app.openScreen('DepartureSearch', {
+      mode: 'ferry',
+      date: departAt.slice(0, 10),
+    });
+    await captureScreen(`search-waves-${state}`);
+  }
 });

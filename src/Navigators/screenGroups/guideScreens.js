@@ -1,1 +1,7 @@
-export const GUIDE_SCREENS = {};
+import {PlaceDetailScreen} from '../../Screens/Explore/PlaceDetailScreen';
+import {WeatherScreen} from '../../Screens/Weather/WeatherScreen';
+
+export const GUIDE_SCREENS = {
+  Weather: WeatherScreen,
+  PlaceDetail: PlaceDetailScreen,
+};

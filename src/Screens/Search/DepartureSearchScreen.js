@@ -10,6 +10,7 @@ import {Screen} from '../../Components/Common/Screen';
 import {ScreenHeader} from '../../Components/Common/ScreenHeader';
 import {StateMessage} from '../../Components/Common/StateMessage';
 import {DirectionCard} from '../../Components/Search/DirectionCard';
+import {FerryDateStrip} from '../../Components/Search/FerryDateStrip';
 import {PassengerCountButton} from '../../Components/Search/PassengerCountButton';
 import {VoyageCard} from '../../Components/Search/VoyageCard';
 import {DateStrip} from '../../Components/Sections/DateStrip';
@@ -51,6 +52,11 @@ export function DepartureSearchScreen({navigation, route: {params}}) {
     {pollingInterval: REFRESH_INTERVAL_MS},
   );
   const {items: departures, nextDate} = search.data ?? {};
+  const dateStripProps = {
+    value: date,
+    minDate: today,
+    onChange: setSelectedDate,
+  };
 
   function startBooking(departure, seatCount) {
     setUndersizedDeparture(null);
@@ -94,7 +100,15 @@ export function DepartureSearchScreen({navigation, route: {params}}) {
         resource={search}
         items={departures && groupByVoyage(departures)}
         header={
-          <DateStrip value={date} minDate={today} onChange={setSelectedDate} />
+          mode === 'ferry' ? (
+            <FerryDateStrip
+              {...dateStripProps}
+              departures={departures}
+              onOpenWeather={() => navigation.navigate('Weather')}
+            />
+          ) : (
+            <DateStrip {...dateStripProps} />
+          )
         }
         renderItem={voyage => (
           <VoyageCard
