@@ -1,0 +1,30 @@
+export const buildTour = overrides => ({
+  id: 'tour-1',
+  titleId: 'Snorkeling Gili Noko',
+  titleEn: 'Gili Noko snorkelling',
+  descId: 'Sehari di gosong pasir.',
+  descEn: 'A day on the sandbar.',
+  itineraryId: ['08:00 Berangkat'],
+  itineraryEn: ['08:00 Leave the port'],
+  includedId: ['Makan siang'],
+  includedEn: ['Lunch'],
+  durationHours: 8,
+  priceIdr: 350_000,
+  maxParticipants: 12,
+  photoIds: [],
+  photos: [],
+  thumbnails: [],
+  active: true,
+  ...overrides,
+});
+
+export const buildShuttleFare = overrides => ({
+  id: 'fare-1',
+  port: 'island',
+  zone: 'Tambak',
+  vehicle: 'car',
+  seats: 4,
+  priceIdr: 175_000,
+  active: true,
+  ...overrides,
+});

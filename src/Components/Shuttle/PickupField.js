@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+import {
+  formatRecentTime,
+  formatRelativeDate,
+  formatTime,
+  getWibDate,
+} from '../../Services/dateTime';
+import {getEarliestPickupTime, isPickupTooSoon} from '../../Services/shuttles';
+import {TimeField} from '../Forms/PickerField';
+import {DateStrip} from '../Sections/DateStrip';
+
+/** Picks a Pickup's date and time in one sheet. It names the earliest time when that is too soon. */
+export function PickupField({value, leadTime, error, onChange, ...props}) {
+  const {t} = useTranslation();
+  const {now, leadTimeHours} = leadTime;
+  const earliestTime = getEarliestPickupTime(leadTime);
+  const leadTimeMessage = t('shuttle.leadTime', {
+    hours: leadTimeHours,
+    time: formatRecentTime(earliestTime, now),
+  });
+  return (
+    <TimeField
+      label={t('shuttle.pickup')}
+      text={
+        value.timeOfDay &&
+        t('shuttle.pickupValue', {
+          date: formatRelativeDate(value.date, now),
+          time: value.timeOfDay,
+        })
+      }
+      hint={value.timeOfDay === '' && leadTimeMessage}
+      error={isPickupTooSoon(value, leadTime) ? leadTimeMessage : error}
+      value={value.timeOfDay || formatTime(earliestTime)}
+      onChange={timeOfDay => onChange({...value, timeOfDay})}
+      {...props}>
+      <DateStrip
+        value={value.date}
+        minDate={getWibDate(now)}
+        onChange={date => onChange({...value, date})}
+      />
+    </TimeField>
+  );
+}
