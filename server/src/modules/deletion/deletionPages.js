@@ -61,7 +61,7 @@ export function renderPhoneForm({phone, errorCode}) {
     `
     <label for="phone">Nomor HP / Mobile number</label>
     <input id="phone" name="phone" type="tel" autocomplete="tel" maxlength="40" required
-      placeholder="+62 812 3456 7890" value="${escapeHtml(phone)}">
+      placeholder="+62 812 3456 7890" value="${escapeHtml(phone)}" ${errorCode ? 'autofocus' : ''}>
     <button>Kirim kode / Send code</button>`,
   );
 }
