@@ -8,7 +8,12 @@ import {
   insertTour,
 } from '../support/factories.js';
 import {postListingPhoto, postProfilePhoto} from '../support/fileRequests.js';
-import {readBody, requestAs} from '../support/requests.js';
+import {
+  postRefundRequest,
+  postVoyageDelay,
+  readBody,
+  requestAs,
+} from '../support/requests.js';
 import {
   createBookingUnderReview,
   createCardPaidBooking,
@@ -17,8 +22,6 @@ import {
   createUnpaidBooking,
 } from '../support/scenarios.js';
 import {requestCode} from '../support/signInRequests.js';
-import {postDelay} from '../support/voyageRequests.js';
-import {OPERATION_SAMPLES} from './operationSamples.js';
 
 const readId = async pendingResponse => (await readBody(pendingResponse)).id;
 
@@ -28,7 +31,7 @@ const FIXTURE_FACTORIES = {
   departure: async () => (await insertDeparture()).id,
   voyage: async () => (await insertDeparture()).voyageId,
   delayedVoyage: async ({operator}) =>
-    readId(postDelay(operator, await insertDeparture())),
+    readId(postVoyageDelay(operator, await insertDeparture())),
   tour: async () => (await insertTour()).id,
   place: async () => (await insertPlace()).id,
   shuttleFare: async () => (await insertShuttleFare()).id,
@@ -57,10 +60,7 @@ const FIXTURE_FACTORIES = {
 
   async requestedRefund(users) {
     const {traveller, refund} = await createRefundableBooking(users);
-    const {body} = OPERATION_SAMPLES.owner.requestRefund;
-    return readId(
-      requestAs(traveller).post(`/refunds/${refund.id}/request`).send(body),
-    );
+    return readId(postRefundRequest(traveller, refund));
   },
 
   async avatarFileName({traveller}) {

@@ -8,7 +8,17 @@ import {
   insertTraveller,
 } from '../support/factories.js';
 import {postProfilePhoto} from '../support/fileRequests.js';
-import {fetchBooking, readBody, requestAs} from '../support/requests.js';
+import {
+  fetchBooking,
+  postLateTransfer,
+  postOperatorCancellation,
+  postRefundCompletion,
+  postRefundRequest,
+  postReview,
+  postVoyageDelay,
+  readBody,
+  requestAs,
+} from '../support/requests.js';
 import {
   createBookingUnderReview,
   createCardPaidBooking,
@@ -20,7 +30,6 @@ import {requestCode} from '../support/signInRequests.js';
 import {dumpDatabase, listUploadedFiles} from '../support/storedData.js';
 import {testContext} from '../support/testContext.js';
 import {setUpTestServer} from '../support/testServer.js';
-import {postDelay} from '../support/voyageRequests.js';
 
 setUpTestServer();
 
@@ -60,14 +69,14 @@ const postAs = (user, path, body) =>
   readBody(requestAs(user).post(path).send(body));
 
 const requestRefund = refund =>
-  postAs(operator, `/refunds/${refund.id}/request`, {
-    bankAccount: BANK_ACCOUNT,
-  });
+  readBody(
+    postRefundRequest(operator, refund, {
+      bankAccount: BANK_ACCOUNT,
+    }),
+  );
 
 const completeRefund = refund =>
-  postAs(operator, `/refunds/${refund.id}/completion`, {
-    bankReference: 'TRX-1',
-  });
+  readBody(postRefundCompletion(operator, refund));
 
 async function storeAllPersonalData() {
   const {name, phone, pushToken, passportNumber, address} = PERSONAL_DATA;
@@ -96,19 +105,19 @@ async function storeAllPersonalData() {
     operator,
     passengers,
   });
-  await postAs(operator, `/payments/${payment.id}/review`, {
-    decision: 'reject',
-    reason: `Not sent by ${name}`,
-  });
+  await readBody(
+    postReview(operator, payment, {
+      decision: 'reject',
+      reason: `Not sent by ${name}`,
+    }),
+  );
   // The SMS that quotes this reason stays in the job queue.
   const {booking} = await createUnpaidBooking({
     traveller,
     operator,
     passengers,
   });
-  await postAs(operator, `/operator/bookings/${booking.id}/cancellation`, {
-    reason: `${name} is ill`,
-  });
+  await readBody(postOperatorCancellation(operator, booking, `${name} is ill`));
 }
 
 async function deleteAndErase({elapsedDays}) {
@@ -188,11 +197,7 @@ describe('erasure once every booking is closed', () => {
       passengers,
     });
     await deleteAndErase({elapsedDays: 1});
-    const {refunds} = await postAs(
-      operator,
-      `/operator/bookings/${booking.id}/transfers`,
-      {receivedIdr: 155_000, bankReference: 'TRX-0'},
-    );
+    const {refunds} = await readBody(postLateTransfer(operator, booking));
     await completeRefund(await requestRefund(refunds[0]));
 
     await eraseDeletedProfiles(testContext);
@@ -204,7 +209,7 @@ describe('erasure once every booking is closed', () => {
 describe('erasure while a booking is open', () => {
   async function createDelayedBooking(options) {
     const {departure} = await createConfirmedBooking(options);
-    await readBody(postDelay(operator, departure));
+    await readBody(postVoyageDelay(operator, departure));
   }
 
   it.each([

@@ -90,12 +90,17 @@ describe('POST /departures', () => {
   });
 
   it.each([
-    ['departure_in_past', 'departAt', {departAt: '2027-01-10T02:59:00Z'}],
+    [
+      'departure_in_past',
+      'departAt',
+      {departAt: '2027-01-10T02:59:00Z', arriveAt: '2027-01-10T06:00:00Z'},
+    ],
     [
       'arrival_before_departure',
       'arriveAt',
       {arriveAt: '2027-01-12T02:00:00Z'},
     ],
+    ['invalid_request', 'arriveAt', {arriveAt: '2027-02-12T05:30:00Z'}],
     ['duplicate_class', 'classes', {classes: [VIP, VIP]}],
     ['invalid_request', 'carrier', {carrier: '  '}],
     [

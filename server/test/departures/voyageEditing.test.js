@@ -3,17 +3,15 @@ import {insertDeparture, insertOperator} from '../support/factories.js';
 import {
   fetchBooking,
   fetchNotifications,
+  postOwnCancellation,
   postVoyageCancellation,
+  postVoyageDelay,
   readBody,
   requestAs,
 } from '../support/requests.js';
 import {createUnpaidBooking} from '../support/scenarios.js';
 import {setUpTestServer} from '../support/testServer.js';
-import {
-  postDelay,
-  putVoyage,
-  searchDepartures,
-} from '../support/voyageRequests.js';
+import {putVoyage, searchDepartures} from '../support/voyageRequests.js';
 
 setUpTestServer();
 
@@ -91,7 +89,7 @@ describe('PUT /voyages/:id', () => {
 
   it('gives a class added to a delayed voyage the same status', async () => {
     const {operator, departure} = await createUnpaidBooking();
-    await postDelay(operator, departure);
+    await postVoyageDelay(operator, departure);
 
     await putVoyage(operator, departure, {
       classes: [...buildClasses(), ...buildClasses({class: 'vip'})],
@@ -152,7 +150,9 @@ describe('PUT /voyages/:id', () => {
   it("changes the capacity of a voyage that shares its time with the vessel's delayed voyage", async () => {
     const operator = await insertOperator();
     const departure = await insertDeparture(NEXT_DAY);
-    await readBody(postDelay(operator, await insertDeparture(), NEXT_DAY));
+    await readBody(
+      postVoyageDelay(operator, await insertDeparture(), NEXT_DAY),
+    );
 
     const response = await putVoyage(operator, departure, {
       ...NEXT_DAY,
@@ -186,9 +186,7 @@ describe('DELETE /voyages/:id', () => {
   it('refuses a voyage whose only booking is cancelled', async () => {
     const {operator, traveller, departure, booking} =
       await createUnpaidBooking();
-    await readBody(
-      requestAs(traveller).post(`/bookings/${booking.id}/cancellation`),
-    );
+    await readBody(postOwnCancellation(traveller, booking));
 
     const response = await requestAs(operator).delete(
       `/voyages/${departure.voyageId}`,

@@ -5,6 +5,7 @@ import {
   fetchBooking,
   fetchNotifications,
   postVoyageCancellation,
+  postVoyageDelay,
   readBody,
 } from '../support/requests.js';
 import {
@@ -15,7 +16,6 @@ import {testContext} from '../support/testContext.js';
 import {setUpTestServer} from '../support/testServer.js';
 import {
   fetchVoyage,
-  postDelay,
   postResumption,
   searchDepartures,
 } from '../support/voyageRequests.js';
@@ -44,7 +44,7 @@ async function markDepartedAt(time) {
 
 describe('delay', () => {
   it('applies to every class, and keeps the duration without a new arriveAt', async () => {
-    await postDelay(operator, departure, {
+    await postVoyageDelay(operator, departure, {
       departAt: '2027-01-12T06:00:00Z',
       statusNote: 'Ombak 3 m',
     });
@@ -64,7 +64,7 @@ describe('delay', () => {
   it('keeps a booking confirmed and moves its serviceDate to the new WIB date', async () => {
     const {traveller, booking} = await createCardPaidBooking({departure});
 
-    await postDelay(operator, departure, {
+    await postVoyageDelay(operator, departure, {
       departAt: '2027-01-13T06:00:00+07:00',
     });
 
@@ -76,7 +76,7 @@ describe('delay', () => {
   });
 
   it('sets isDepartureTimeUnknown without a new time', async () => {
-    const response = await postDelay(operator, departure);
+    const response = await postVoyageDelay(operator, departure);
 
     expect(response.body).toMatchObject({
       status: 'delayed',
@@ -85,9 +85,9 @@ describe('delay', () => {
   });
 
   it('clears isDepartureTimeUnknown when a later delay gives the time', async () => {
-    await postDelay(operator, departure);
+    await postVoyageDelay(operator, departure);
 
-    const response = await postDelay(operator, departure, {
+    const response = await postVoyageDelay(operator, departure, {
       departAt: '2027-01-14T02:00:00Z',
     });
 
@@ -96,21 +96,39 @@ describe('delay', () => {
 
   it('notifies once when the same delay is submitted twice', async () => {
     const {traveller} = await createUnpaidBooking({departure});
-    await postDelay(operator, departure, {
+    await postVoyageDelay(operator, departure, {
       departAt: '2027-01-12T13:00:00+07:00',
     });
 
-    await postDelay(operator, departure, {
+    await postVoyageDelay(operator, departure, {
       departAt: '2027-01-12T13:00:00+07:00',
     });
 
     expect(await fetchNotifications(traveller)).toHaveLength(1);
   });
 
+  it('refuses to move a future voyage into the past', async () => {
+    const response = await postVoyageDelay(operator, departure, {
+      departAt: '2026-01-12T13:00:00+07:00',
+    });
+
+    expect(response.body.code).toBe('departure_in_past');
+  });
+
+  it('accepts a later time that has already passed', async () => {
+    await markDepartedAt('2027-01-13T09:00:00+07:00');
+
+    const response = await postVoyageDelay(operator, departure, {
+      departAt: '2027-01-12T13:00:00+07:00',
+    });
+
+    expect(response.status).toBe(200);
+  });
+
   it('is refused for a cancelled voyage', async () => {
     await postVoyageCancellation(operator, departure);
 
-    const response = await postDelay(operator, departure);
+    const response = await postVoyageDelay(operator, departure);
 
     expect(response.body.code).toBe('voyage_not_editable');
   });
@@ -118,7 +136,7 @@ describe('delay', () => {
 
 describe('resumption', () => {
   it('returns a delayed voyage to scheduled', async () => {
-    await postDelay(operator, departure, {statusNote: 'Ombak 3 m'});
+    await postVoyageDelay(operator, departure, {statusNote: 'Ombak 3 m'});
 
     const response = await postResumption(operator, departure);
 
@@ -131,7 +149,7 @@ describe('resumption', () => {
   });
 
   it('needs a new time once the original one has passed', async () => {
-    await postDelay(operator, departure);
+    await postVoyageDelay(operator, departure);
     testContext.clock.setTime('2027-01-13T09:00:00+07:00');
 
     const response = await postResumption(operator, departure);
@@ -141,7 +159,7 @@ describe('resumption', () => {
 
   it('moves serviceDate to the new time', async () => {
     const {traveller, booking} = await createCardPaidBooking({departure});
-    await postDelay(operator, departure);
+    await postVoyageDelay(operator, departure);
 
     await postResumption(operator, departure, {
       departAt: '2027-01-15T09:00:00+07:00',
@@ -198,7 +216,7 @@ describe('markVoyagesDeparted', () => {
   ])(
     'at %s leaves a voyage that was delayed to 13:00 %s',
     async (time, status) => {
-      await postDelay(operator, departure, {
+      await postVoyageDelay(operator, departure, {
         departAt: '2027-01-12T13:00:00+07:00',
       });
 
@@ -209,7 +227,7 @@ describe('markVoyagesDeparted', () => {
   );
 
   it('skips a voyage whose time is unknown', async () => {
-    await postDelay(operator, departure);
+    await postVoyageDelay(operator, departure);
 
     await markDepartedAt('2027-01-20T09:00:00+07:00');
 
@@ -220,7 +238,7 @@ describe('markVoyagesDeparted', () => {
 });
 
 describe.each([
-  ['delay', postDelay],
+  ['delay', postVoyageDelay],
   ['cancellation', postVoyageCancellation],
 ])('late %s', (_, postChange) => {
   it.each([
@@ -238,7 +256,7 @@ describe.each([
   );
 
   it('has no deadline while the departure time is unknown', async () => {
-    await postDelay(operator, departure, {statusReason: 'technical'});
+    await postVoyageDelay(operator, departure, {statusReason: 'technical'});
     await markDepartedAt('2027-02-12T09:00:00+07:00');
 
     const response = await postChange(operator, departure);

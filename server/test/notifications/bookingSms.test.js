@@ -1,10 +1,10 @@
 import {describe, expect, it, vi} from 'vitest';
 import {buildPassenger, insertTraveller} from '../support/factories.js';
-import {postVoyageCancellation} from '../support/requests.js';
+import {postVoyageCancellation, postVoyageDelay} from '../support/requests.js';
 import {createCardPaidBooking} from '../support/scenarios.js';
 import {testContext} from '../support/testContext.js';
 import {runQueuedJobs, setUpTestServer} from '../support/testServer.js';
-import {postDelay, putVoyage} from '../support/voyageRequests.js';
+import {putVoyage} from '../support/voyageRequests.js';
 
 setUpTestServer();
 
@@ -40,7 +40,7 @@ describe('SMS about a booking', () => {
     ],
     [
       'a delay',
-      postDelay,
+      postVoyageDelay,
       {departAt: '2027-01-12T13:00:00+07:00'},
       '12 Jan 13:00 WIB',
     ],
@@ -91,7 +91,7 @@ describe('SMS about a booking', () => {
 
   it('does not retry a delay after the voyage was cancelled', async () => {
     const {operator, departure} = await createBooking();
-    await postDelay(operator, departure);
+    await postVoyageDelay(operator, departure);
     await runJobsDuringSmsOutage();
     await postVoyageCancellation(operator, departure);
 

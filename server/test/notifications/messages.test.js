@@ -1,5 +1,4 @@
 import {describe, expect, it} from 'vitest';
-import {expireBookings} from '../../src/modules/bookings/cancellationService.js';
 import {notifyOverdueReviews} from '../../src/modules/payments/reviewService.js';
 import {
   insertDeparture,
@@ -8,9 +7,11 @@ import {
 } from '../support/factories.js';
 import {
   fetchNotifications,
+  postOperatorCancellation,
+  postRebooking,
   postReview,
   postVoyageCancellation,
-  requestAs,
+  postVoyageDelay,
 } from '../support/requests.js';
 import {
   createBookingUnderReview,
@@ -18,17 +19,16 @@ import {
   createRefundableBooking,
   createUnpaidBooking,
   reportCharge,
+  runExpiryAfter,
 } from '../support/scenarios.js';
 import {testContext} from '../support/testContext.js';
 import {runQueuedJobs, setUpTestServer} from '../support/testServer.js';
-import {postDelay, putVoyage} from '../support/voyageRequests.js';
+import {putVoyage} from '../support/voyageRequests.js';
 
 setUpTestServer();
 
 const cancelBooking = ({operator, booking}, reason) =>
-  requestAs(operator)
-    .post(`/operator/bookings/${booking.id}/cancellation`)
-    .send({reason});
+  postOperatorCancellation(operator, booking, reason);
 
 // Each booking is for Rp305,000, on the ferry from Gresik on 12 January at 09:00 WIB.
 const CASES = [
@@ -53,10 +53,7 @@ const CASES = [
   {
     kind: 'booking_expired',
     arrange: createUnpaidBooking,
-    act() {
-      testContext.clock.advanceTime(31, 'minutes');
-      return expireBookings(testContext);
-    },
+    act: () => runExpiryAfter(31, 'minutes'),
     id: /LB-\w{6} sudah lewat/,
     en: /LB-\w{6} was not paid in time/,
   },
@@ -82,7 +79,7 @@ const CASES = [
     variant: 'with a new time',
     arrange: createUnpaidBooking,
     act: ({operator, departure}) =>
-      postDelay(operator, departure, {departAt: '2027-01-12T23:00:00Z'}),
+      postVoyageDelay(operator, departure, {departAt: '2027-01-12T23:00:00Z'}),
     id: /gelombang tinggi. Jadwal baru: 13 Jan 06:00 WIB/,
     en: /high waves. It now leaves 13 Jan 06:00 WIB/,
   },
@@ -90,7 +87,7 @@ const CASES = [
     kind: 'voyage_delayed',
     variant: 'without a new time',
     arrange: createUnpaidBooking,
-    act: ({operator, departure}) => postDelay(operator, departure),
+    act: ({operator, departure}) => postVoyageDelay(operator, departure),
     id: /Jadwal baru menyusul/,
     en: /We will send the new time/,
   },
@@ -130,10 +127,10 @@ const CASES = [
     kind: 'booking_rebooked',
     arrange: createRefundableBooking,
     async act({traveller, booking}) {
-      const {id} = await insertDeparture({departAt: '2027-01-14T02:00:00Z'});
-      await requestAs(traveller)
-        .post(`/bookings/${booking.id}/rebooking`)
-        .send({departureId: id});
+      const departure = await insertDeparture({
+        departAt: '2027-01-14T02:00:00Z',
+      });
+      await postRebooking(traveller, booking, departure);
     },
     id: /Jadwal baru Anda: .*14 Jan 09:00 WIB/,
     en: /You are now on .*14 Jan 09:00 WIB/,

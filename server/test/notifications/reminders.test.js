@@ -7,14 +7,13 @@ import {
   insertTraveller,
 } from '../support/factories.js';
 import {buildPeriod, storeForecasts} from '../support/forecasts.js';
-import {fetchNotifications} from '../support/requests.js';
+import {fetchNotifications, postVoyageDelay} from '../support/requests.js';
 import {
   createBookingUnderReview,
   createCardPaidBooking,
 } from '../support/scenarios.js';
 import {testContext} from '../support/testContext.js';
 import {setUpTestServer} from '../support/testServer.js';
-import {postDelay} from '../support/voyageRequests.js';
 
 setUpTestServer();
 
@@ -77,7 +76,7 @@ describe('reminders for a trip on 12 January', () => {
 
   it('sends none while the departure time is unknown', async () => {
     const {traveller, operator, departure} = await createCardPaidBooking();
-    await postDelay(operator, departure);
+    await postVoyageDelay(operator, departure);
 
     await sendRemindersOn('2027-01-11');
 
@@ -87,7 +86,7 @@ describe('reminders for a trip on 12 January', () => {
   it('sends another after a delay to a later date', async () => {
     const {traveller, operator, departure} = await createCardPaidBooking();
     await sendRemindersOn('2027-01-11');
-    await postDelay(operator, departure, {
+    await postVoyageDelay(operator, departure, {
       departAt: '2027-01-14T09:00:00+07:00',
     });
 

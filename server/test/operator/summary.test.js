@@ -5,7 +5,13 @@ import {
   insertShuttleFare,
   insertTour,
 } from '../support/factories.js';
-import {postCheckIn, readBody, requestAs} from '../support/requests.js';
+import {
+  postCheckIn,
+  postRefundRequest,
+  postVoyageDelay,
+  readBody,
+  requestAs,
+} from '../support/requests.js';
 import {
   createBookingUnderReview,
   createCardPaidBooking,
@@ -14,7 +20,6 @@ import {
 } from '../support/scenarios.js';
 import {testContext} from '../support/testContext.js';
 import {setUpTestServer} from '../support/testServer.js';
-import {postDelay} from '../support/voyageRequests.js';
 
 setUpTestServer();
 
@@ -59,7 +64,7 @@ describe('GET /operator/summary', () => {
 
   it('lists an earlier voyage that still waits for a new time', async () => {
     const {operator, departure} = await createUnpaidBooking();
-    await postDelay(operator, departure);
+    await postVoyageDelay(operator, departure);
 
     testContext.clock.advanceTime(5, 'days');
 
@@ -82,15 +87,8 @@ describe('GET /operator/summary', () => {
   it('counts a requested refund but not an unclaimed one', async () => {
     await createRefundableBooking();
     const {traveller, refund} = await createRefundableBooking();
-    const bankAccount = {
-      bankName: 'Bank Contoh',
-      accountNumber: '1234567890',
-      accountHolder: 'Sutinah',
-    };
 
-    await requestAs(traveller)
-      .post(`/refunds/${refund.id}/request`)
-      .send({bankAccount});
+    await postRefundRequest(traveller, refund);
 
     expect(await fetchSummary()).toMatchObject({
       refundCount: 1,

@@ -4,7 +4,12 @@ import {
   insertDeparture,
   insertOperator,
 } from '../support/factories.js';
-import {postCheckIn, readBody, requestAs} from '../support/requests.js';
+import {
+  postCheckIn,
+  postOwnCancellation,
+  readBody,
+  requestAs,
+} from '../support/requests.js';
 import {
   createCardPaidBooking,
   createUnpaidBooking,
@@ -64,7 +69,7 @@ describe('manifest', () => {
 
   it('omits cancelled bookings and other voyages', async () => {
     const {traveller, booking} = await bookPassenger({}, createUnpaidBooking);
-    await requestAs(traveller).post(`/bookings/${booking.id}/cancellation`);
+    await postOwnCancellation(traveller, booking);
     await createCardPaidBooking({departure: await insertDeparture()});
 
     expect(await fetchManifest()).toEqual({items: []});

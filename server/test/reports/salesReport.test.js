@@ -1,6 +1,11 @@
 import {describe, expect, it} from 'vitest';
 import {insertOperator, insertTour} from '../support/factories.js';
-import {postReview, readBody, requestAs} from '../support/requests.js';
+import {
+  postOperatorCancellation,
+  postReview,
+  readBody,
+  requestAs,
+} from '../support/requests.js';
 import {
   createBookingUnderReview,
   createCardPaidBooking,
@@ -75,9 +80,7 @@ describe('sales report', () => {
 
   it('counts a refund on the day of its completion', async () => {
     const {operator, booking} = await createCardPaidBooking();
-    await requestAs(operator)
-      .post(`/operator/bookings/${booking.id}/cancellation`)
-      .send({reason: 'Sakit'});
+    await postOperatorCancellation(operator, booking);
     testContext.clock.advanceTime(1, 'days');
 
     await runQueuedJobs();

@@ -22,11 +22,6 @@ export const putVoyage = (operator, {voyageId}, overrides) =>
     .put(`/voyages/${voyageId}`)
     .send(buildVoyageInput(overrides));
 
-export const postDelay = (operator, {voyageId}, delay) =>
-  requestAs(operator)
-    .post(`/voyages/${voyageId}/delay`)
-    .send({statusReason: 'high_waves', ...delay});
-
 export const postResumption = (operator, {voyageId}, newTimes = {}) =>
   requestAs(operator).post(`/voyages/${voyageId}/resumption`).send(newTimes);
 

@@ -46,7 +46,12 @@ function resolveTimes(voyage, {departAt = voyage.departAt, arriveAt}) {
 export function delayVoyage(context, voyageId, delay) {
   return runTransaction(context, async transaction => {
     const [voyage] = await lockVoyage(transaction, voyageId);
-    assertDisruptable(voyage, context.clock.getCurrentTime());
+    const now = context.clock.getCurrentTime();
+    assertDisruptable(voyage, now);
+    // A late record moves departAt forwards; a move backwards into the past is a mistyped date.
+    if (delay.departAt && isBefore(delay.departAt, voyage.departAt)) {
+      assertFutureDeparture(delay.departAt, now);
+    }
     const changes = {
       ...resolveTimes(voyage, delay),
       isDepartureTimeUnknown: !delay.departAt,

@@ -1,13 +1,23 @@
 import {ConflictError, InvalidRequestError} from '../../lib/errors.js';
 import {requireLine} from '../../lib/text.js';
-import {isBefore} from '../../lib/wibTime.js';
+import {addTime, isBefore} from '../../lib/wibTime.js';
 
-/** Checks the order of a voyage's times and returns both in UTC. */
+// The slowest ferry takes 10 hours, so a longer voyage has a mistyped date.
+const MAX_DURATION_HOURS = 48;
+
+/** Checks a voyage's duration and returns both of its times in UTC. */
 export function parseVoyageTimes({departAt, arriveAt}) {
   if (!isBefore(departAt, arriveAt)) {
     throw new InvalidRequestError(
       'arrival_before_departure',
       `arriveAt=${arriveAt} is not after departAt=${departAt}`,
+      {field: 'arriveAt'},
+    );
+  }
+  if (isBefore(addTime(departAt, MAX_DURATION_HOURS, 'hours'), arriveAt)) {
+    throw new InvalidRequestError(
+      'invalid_request',
+      `arriveAt=${arriveAt} is more than ${MAX_DURATION_HOURS} hours after departAt=${departAt}`,
       {field: 'arriveAt'},
     );
   }
