@@ -11,16 +11,23 @@ export function selectIdsByReference(db, bookingReference) {
 
 /** Matches the phone of a passenger or of the account holder. */
 export function selectIdsByPhone(db, phone, limit) {
+  // Every passenger of a booking can have the same phone.
+  const passengerLimit = limit * BUSINESS_RULES.maxPassengerCount;
   return queryRows(
     db,
     sql`
-      (SELECT bookings.id, created_at
-        FROM booking_passengers JOIN bookings ON bookings.id = booking_id
-        WHERE phone = ${phone} ORDER BY sequence_number DESC LIMIT ${limit * BUSINESS_RULES.maxPassengerCount})
-      UNION
-      SELECT bookings.id, created_at
-      FROM profiles JOIN bookings ON profile_id = profiles.id
-      WHERE phone = ${phone} AND deletion_requested_at IS NULL
+      WITH passengers AS (
+        SELECT booking_id, sequence_number FROM booking_passengers
+        WHERE phone = ${phone} ORDER BY sequence_number DESC LIMIT ${passengerLimit}),
+      passenger_matches AS (
+        SELECT booking_id FROM passengers
+        GROUP BY booking_id ORDER BY max(sequence_number) DESC LIMIT ${limit}),
+      account_matches AS (
+        SELECT id FROM bookings
+        WHERE profile_id = (
+          SELECT id FROM profiles WHERE phone = ${phone} AND deletion_requested_at IS NULL)
+        ORDER BY created_at DESC LIMIT ${limit})
+      SELECT id FROM bookings WHERE id IN (TABLE passenger_matches UNION TABLE account_matches)
       ORDER BY created_at DESC LIMIT ${limit}`,
   );
 }
