@@ -21,6 +21,10 @@ test('home', async ({app, page, captureScreen}) => {
     departure,
     passengers: buildPassengers(2),
   });
+  await app.launchApp();
+  await captureScreen('home-guest');
+
+  await page.evaluate(() => localStorage.clear());
   await app.launchApp({user: traveller});
   await captureScreen('home');
   await page.mouse.move(160, 300);
@@ -33,13 +37,6 @@ test('home', async ({app, page, captureScreen}) => {
   await captureScreen('home-cancelled-stale');
   await app.disconnectNetwork();
   await captureScreen('home-offline');
-});
-
-test('home for a guest', async ({app, captureScreen}) => {
-  await insertSampleListings(testContext);
-  await storeSampleForecast();
-  await app.launchApp();
-  await captureScreen('home-guest');
 });
 
 test('home with high waves and long names', async ({app, captureScreen}) => {

@@ -2,7 +2,8 @@ import {addTime, getWibDate, isBefore} from './dateTime';
 import {findPeriodAt} from './seaForecast';
 
 const PERIOD_MS = 6 * 60 * 60_000;
-const BAR_COUNT = 12;
+// The current period has partly passed, so 72 hours overlap 13 periods.
+const BAR_COUNT = 13;
 // Taller bars are clipped, so that one 20 m outlier does not flatten the others.
 const MAX_SCALE_TO_DANGER_RATIO = 1.25;
 

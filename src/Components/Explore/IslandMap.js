@@ -21,6 +21,19 @@ const DISTRICTS = [
   {name: 'Sangkapura', lat: -5.815, lng: 112.655},
 ];
 
+// The offsets from the pin's tip within which a district's label touches the pin.
+const PIN_CLEARANCE = {side: 40, above: 32, below: 10};
+
+function isCoveredByPin(district, pinPoint) {
+  const {x, y} = projectCoordinates(district);
+  const {side, above, below} = PIN_CLEARANCE;
+  return (
+    Math.abs(x - pinPoint.x) < side &&
+    y > pinPoint.y - above &&
+    y < pinPoint.y + below
+  );
+}
+
 const MapLabel = props => (
   <Text
     fill={colors.primaryDark}
@@ -61,14 +74,16 @@ export function IslandMap({coordinates, name}) {
           strokeWidth={1.5}
           strokeLinejoin="round"
         />
-        {DISTRICTS.map(district => (
-          <MapLabel
-            key={district.name}
-            {...projectCoordinates(district)}
-            fill={colors.textSecondary}>
-            {district.name}
-          </MapLabel>
-        ))}
+        {DISTRICTS.filter(district => !isCoveredByPin(district, pinPoint)).map(
+          district => (
+            <MapLabel
+              key={district.name}
+              {...projectCoordinates(district)}
+              fill={colors.textSecondary}>
+              {district.name}
+            </MapLabel>
+          ),
+        )}
         <Circle
           cx={PORT_POINT.x}
           cy={PORT_POINT.y}

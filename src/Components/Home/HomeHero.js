@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {formatGreeting} from '../../Services/greeting';
 import {spacing} from '../../Theme';
 import {InboxButton} from '../Account/InboxButton';
 import {AppText} from '../Common/AppText';
@@ -8,7 +9,7 @@ import {Column, Row} from '../Common/Layout';
 import {CrossingHero} from '../Sections/CrossingHero';
 
 /** The ferry artwork with the greeting, the title and the bell. */
-export function HomeHero({greeting, onOpenInbox}) {
+export function HomeHero({now, profileName, onOpenInbox}) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -16,7 +17,7 @@ export function HomeHero({greeting, onOpenInbox}) {
       <Row style={[styles.bar, {marginTop: insets.top}]}>
         <Column isFlexible>
           <AppText variant="caption" color="primaryLight" numberOfLines={1}>
-            {greeting}
+            {formatGreeting(now, profileName)}
           </AppText>
           <AppText
             role="heading"

@@ -19,6 +19,9 @@ import {Skeleton, SkeletonBlock} from '../Common/Skeleton';
 import {WaveWarningBanner} from '../Weather/WaveWarningBanner';
 import {SectionError} from './SectionError';
 
+const hasCrossingTime = ({type, status, trip}) =>
+  type === 'ferry' && status !== 'cancelled' && !trip.isDepartureTimeUnknown;
+
 function NextTripCard({booking, now, onOpenBooking}) {
   const {t} = useTranslation();
   const {trip} = booking;
@@ -112,7 +115,7 @@ export function NextTripSection({
   return (
     <>
       <NextTripCard booking={booking} now={now} onOpenBooking={onOpenBooking} />
-      {booking.type === 'ferry' && booking.status !== 'cancelled' && (
+      {hasCrossingTime(booking) && (
         <WaveWarningBanner
           isWarningOnly
           startTime={booking.trip.departAt}

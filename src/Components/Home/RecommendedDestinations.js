@@ -1,69 +1,12 @@
-import {useId} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
-import {getLocalizedField} from '../../Localization/i18n';
+import {StyleSheet} from 'react-native';
 import {filterPlacesByKind} from '../../Services/places';
-import {colors, radii, spacing} from '../../Theme';
+import {spacing} from '../../Theme';
 import {AppText} from '../Common/AppText';
 import {Button} from '../Common/Button';
-import {ScrollRow} from '../Common/Chip';
 import {Column, Row} from '../Common/Layout';
-import {RemoteImage} from '../Common/RemoteImage';
-import {Skeleton, SkeletonBlock} from '../Common/Skeleton';
-import {Touchable} from '../Common/Touchable';
+import {PlaceCarousel, PlaceCarouselSkeleton} from '../Sections/PlaceCarousel';
 import {SectionError} from './SectionError';
-
-const MAX_DESTINATION_COUNT = 6;
-const SKELETON_TILE_COUNT = 3;
-
-// Keeps the white name readable on any photo.
-function CaptionGradient() {
-  const gradientId = useId();
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.primaryDark} stopOpacity={0} />
-            <Stop
-              offset="0.45"
-              stopColor={colors.primaryDark}
-              stopOpacity={0.72}
-            />
-            <Stop
-              offset="1"
-              stopColor={colors.primaryDark}
-              stopOpacity={0.92}
-            />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
-  );
-}
-
-function DestinationTile({place, onPress}) {
-  return (
-    <Touchable onPress={onPress} style={styles.tile}>
-      <RemoteImage uri={place.thumbnails[0]} style={StyleSheet.absoluteFill} />
-      <View style={styles.caption}>
-        <CaptionGradient />
-        <AppText
-          variant="bodyStrong"
-          color="textOnDark"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}>
-          {getLocalizedField(place, 'name')}
-        </AppText>
-        <AppText variant="caption" color="primaryLight" numberOfLines={1}>
-          {place.area}
-        </AppText>
-      </View>
-    </Touchable>
-  );
-}
 
 /** The first destinations of the guide, in a row that scrolls sideways. `places` is a Resource. */
 export function RecommendedDestinations({places, onOpenPlace, onSeeAll}) {
@@ -96,23 +39,9 @@ export function RecommendedDestinations({places, onOpenPlace, onSeeAll}) {
         />
       </Row>
       {destinations ? (
-        <ScrollRow>
-          {destinations.slice(0, MAX_DESTINATION_COUNT).map(place => (
-            <DestinationTile
-              key={place.id}
-              place={place}
-              onPress={() => onOpenPlace(place)}
-            />
-          ))}
-        </ScrollRow>
+        <PlaceCarousel places={destinations} onOpenPlace={onOpenPlace} />
       ) : (
-        <Skeleton>
-          <ScrollRow scrollEnabled={false}>
-            {Array.from({length: SKELETON_TILE_COUNT}, (_, index) => (
-              <SkeletonBlock key={index} style={styles.tile} />
-            ))}
-          </ScrollRow>
-        </Skeleton>
+        <PlaceCarouselSkeleton />
       )}
     </Column>
   );
@@ -121,12 +50,4 @@ export function RecommendedDestinations({places, onOpenPlace, onSeeAll}) {
 const styles = StyleSheet.create({
   section: {marginTop: -spacing.xs},
   seeAll: {marginRight: -spacing.lg},
-  tile: {
-    width: 150,
-    height: 184,
-    justifyContent: 'flex-end',
-    overflow: 'hidden',
-    borderRadius: radii.card,
-  },
-  caption: {paddingHorizontal: spacing.md, paddingTop: 32, paddingBottom: 10},
 });

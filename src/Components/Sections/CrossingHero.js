@@ -3,8 +3,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import crossingImage from '../../Assets/Images/crossing.jpg';
 import {colors, spacing} from '../../Theme';
 
-const HERO_HEIGHT = 256;
-const CARD_OVERLAP = 36;
+const HERO_HEIGHT = 246;
+const CARD_OVERLAP = 26;
 
 /** The ferry artwork at the top of a ScrollContent. The card that follows it overlaps its edge. */
 export function CrossingHero({children}) {

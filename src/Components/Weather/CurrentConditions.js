@@ -1,22 +1,27 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {findPeriodAt} from '../../Services/seaForecast';
+import {findPeriodAt, getSeaState} from '../../Services/seaForecast';
 import {joinDetails} from '../../Services/text';
 import {formatConditions, formatWaveRange} from '../../Services/weatherText';
 import {spacing} from '../../Theme';
 import {AppText} from '../Common/AppText';
 import {Column, Row} from '../Common/Layout';
+import {StatusChip} from '../Common/StatusChip';
+import {SEA_STATE_STYLES} from './seaStateStyles';
 import {WeatherIcon} from './WeatherIcon';
 
 const UNKNOWN_HEIGHT = '– m';
 
 /** The waves, weather and wind of the period that contains now, for the dark header. */
 export function CurrentConditions({
-  forecast: {data, error, periods, now},
+  forecast: {data, error, periods, now, summarizeRange},
   areaName,
 }) {
   const {t} = useTranslation();
   const period = findPeriodAt(periods, now);
+  const seaState =
+    period &&
+    getSeaState(summarizeRange({startTime: now, endTime: period.validTo}));
   const missingKey =
     data || error
       ? 'weather.noCurrentForecast'
@@ -43,9 +48,19 @@ export function CurrentConditions({
           color={period ? 'accentLight' : 'surfaceOnDark'}
         />
       </Row>
-      <AppText color="textOnDark">
-        {period ? formatConditions(period) : t(missingKey)}
-      </AppText>
+      <Row gap="sm">
+        <Column isFlexible>
+          <AppText color="textOnDark">
+            {period ? formatConditions(period) : t(missingKey)}
+          </AppText>
+        </Column>
+        {period && seaState !== 'none' && (
+          <StatusChip
+            {...SEA_STATE_STYLES[seaState]}
+            label={t(`weather.seaStates.${seaState}`)}
+          />
+        )}
+      </Row>
     </Column>
   );
 }

@@ -12,6 +12,7 @@ import {ScrollContent} from '../../Components/Common/ScrollContent';
 import {StatusBarBackdrop} from '../../Components/Common/StatusBarBackdrop';
 import {IslandMap} from '../../Components/Explore/IslandMap';
 import {PlaceInfoCard} from '../../Components/Explore/PlaceInfoCard';
+import {RelatedPlaces} from '../../Components/Explore/RelatedPlaces';
 import {PhotoHeader} from '../../Components/Sections/PhotoHeader';
 import {getLocalizedField} from '../../Localization/i18n';
 import {buildMapUrl, hasCoordinates} from '../../Services/places';
@@ -78,6 +79,12 @@ export function PlaceDetailScreen({navigation, route}) {
         {Boolean(description) && <AppText>{description}</AppText>}
         <PlaceInfoCard place={place} />
         {hasCoordinates(place) && <IslandMap coordinates={place} name={name} />}
+        <RelatedPlaces
+          place={place}
+          onOpenPlace={relatedPlace =>
+            navigation.replace('PlaceDetail', {place: relatedPlace})
+          }
+        />
       </ScrollContent>
     </Screen>
   );

@@ -15,7 +15,6 @@ import {useSignInGate} from '../../Hooks/useSignInGate';
 import {selectIsSignedIn, selectProfile} from '../../Reducers/sessionSlice';
 import {listUpcomingBookings} from '../../Services/Api/bookingsApi';
 import {listPlaces} from '../../Services/Api/placesApi';
-import {formatGreeting} from '../../Services/greeting';
 
 const PRODUCT_ROUTES = {
   ferry: ['DepartureSearch', {mode: 'ferry'}],
@@ -48,7 +47,8 @@ export function HomeScreen({navigation}) {
     <Screen header={<StatusBarBackdrop />}>
       <ScrollContent onRefresh={refetchAll}>
         <HomeHero
-          greeting={formatGreeting(forecast.now, profile?.name)}
+          now={forecast.now}
+          profileName={profile?.name}
           onOpenInbox={() => navigateSignedIn('Inbox')}
         />
         <NextTripSection

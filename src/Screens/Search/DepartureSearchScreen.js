@@ -31,8 +31,9 @@ const HEADER_OVERLAP = 24;
 
 /**
  * The sailings or flights of one day.
- * Route params: `{mode, direction?, date?, pax?, sourceBooking?}`. With `sourceBooking`, its
- * passengers travel again, so Book goes straight to Checkout.
+ * Route params: `{mode, direction?, date?, pax?, passengers?, sourceBooking?}`.
+ * `passengers` were typed for another departure, and prefill the forms.
+ * With `sourceBooking`, its passengers travel again, so Book goes straight to Checkout.
  */
 export function DepartureSearchScreen({navigation, route: {params}}) {
   const {t} = useTranslation();
@@ -60,7 +61,11 @@ export function DepartureSearchScreen({navigation, route: {params}}) {
 
   function startBooking(departure, seatCount) {
     setUndersizedDeparture(null);
-    navigateSignedIn('Passengers', {departure, pax: seatCount});
+    navigateSignedIn('Passengers', {
+      departure,
+      pax: seatCount,
+      passengers: params.passengers,
+    });
   }
 
   function handleBook(departure) {
