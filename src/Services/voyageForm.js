@@ -1,5 +1,12 @@
 import {formatInteger, parseRupiah} from './currency';
-import {addDays, combineDateAndTime, formatTime, getWibDate} from './dateTime';
+import {
+  addDays,
+  addTime,
+  combineDateAndTime,
+  formatTime,
+  getMinutesBetween,
+  getWibDate,
+} from './dateTime';
 
 /** Converts between the values of the schedule forms and the API's voyages. */
 
@@ -93,6 +100,22 @@ export const getArriveAt = values =>
   combineDateAndTime(
     addDays(values.departDate, isOvernight(values) ? 1 : 0),
     values.arriveTime,
+  );
+
+export const hasDuration = ({departTime, arriveTime}) =>
+  departTime !== '' && arriveTime !== '' && departTime !== arriveTime;
+
+export const getDurationMinutes = values =>
+  getMinutesBetween(getDepartAt(values), getArriveAt(values));
+
+/** Returns the `arriveTime` that keeps the duration of `values` for a new `departTime`. */
+export const shiftArriveTime = (values, departTime) =>
+  formatTime(
+    addTime(
+      getDepartAt({...values, departTime}),
+      getDurationMinutes(values),
+      'minutes',
+    ),
   );
 
 /** @returns {Schemas['VoyageInput']} */

@@ -53,3 +53,9 @@ export function formatSeatsSold(classes) {
     count: sumField('capacity'),
   });
 }
+
+/** `112 of 268 checked in`, or that there are no tickets. */
+export const formatCheckedInCount = ({checkedInPax, ticketedPax}) =>
+  ticketedPax === 0
+    ? i18n.t('operator.noTickets')
+    : i18n.t('operator.checkedInCount', {checkedInPax, ticketedPax});

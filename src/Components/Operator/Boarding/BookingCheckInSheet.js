@@ -1,11 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {useCheckIn} from '../../../Hooks/useCheckIn';
+import {useIsOffline} from '../../../Hooks/useIsOffline';
 import {formatFullId} from '../../../Services/manifest';
 import {AppText} from '../../Common/AppText';
 import {Banner} from '../../Common/Banner';
 import {Button} from '../../Common/Button';
 import {ErrorBanner} from '../../Common/ErrorBanner';
 import {Column} from '../../Common/Layout';
+import {OfflineReason} from '../../Common/OfflineReason';
 import {useToast} from '../../Common/Toast';
 import {BottomSheet} from '../../Sheets/BottomSheet';
 import {CheckInResult} from './CheckInResult';
@@ -13,6 +15,7 @@ import {CheckInResult} from './CheckInResult';
 /** Checks in a booking without its QR code. `entries` are all its passengers in the manifest. */
 export function BookingCheckInSheet({voyageId, entries, onClose}) {
   const {t} = useTranslation();
+  const isOffline = useIsOffline();
   const showToast = useToast();
   const {outcome, isChecking, submitCode} = useCheckIn(voyageId);
   const [{ticketCode, bookingReference, pax}] = entries;
@@ -42,9 +45,11 @@ export function BookingCheckInSheet({voyageId, entries, onClose}) {
           {!isChecking && (
             <ErrorBanner error={outcome?.error} onRetry={handleConfirm} />
           )}
+          <OfflineReason />
           <Button
             title={t('manifest.confirm', {count: pax})}
             isLoading={isChecking}
+            isDisabled={isOffline}
             onPress={handleConfirm}
           />
         </>

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useIsNarrowLayout} from '../../../Hooks/useIsNarrowLayout';
 import {formatTime} from '../../../Services/dateTime';
 import {formatFullId} from '../../../Services/manifest';
 import {joinDetails} from '../../../Services/text';
@@ -9,8 +10,31 @@ import {BOOKING_STATUS_STYLES} from '../../Cards/BookingStatusChip';
 import {AppText} from '../../Common/AppText';
 import {Button} from '../../Common/Button';
 import {Card} from '../../Common/Card';
+import {IconButton} from '../../Common/IconButton';
 import {Column, Row} from '../../Common/Layout';
 import {StatusChip} from '../../Common/StatusChip';
+
+function CheckInButton({fullName, ...props}) {
+  const {t} = useTranslation();
+  const title = t('checkIn.submit');
+  const label = `${title} ${fullName}`;
+  return useIsNarrowLayout() ? (
+    <IconButton
+      variant="tonal"
+      icon="account-arrow-right-outline"
+      label={label}
+      {...props}
+    />
+  ) : (
+    <Button
+      isCompact
+      variant="tonal"
+      title={title}
+      aria-label={label}
+      {...props}
+    />
+  );
+}
 
 /** One passenger, with Check in or the booking's state. Memoised: a manifest has hundreds of rows. */
 export const ManifestRow = memo(function ManifestRowContent({
@@ -30,11 +54,8 @@ export const ManifestRow = memo(function ManifestRowContent({
           </AppText>
         </Column>
         {bookingStatus === 'confirmed' && (
-          <Button
-            isCompact
-            variant="tonal"
-            title={t('checkIn.submit')}
-            aria-label={`${t('checkIn.submit')} ${fullName}`}
+          <CheckInButton
+            fullName={fullName}
             isDisabled={isDisabled}
             onPress={() => onCheckIn(entry)}
           />

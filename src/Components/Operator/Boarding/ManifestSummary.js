@@ -47,5 +47,5 @@ export function ManifestSummary({voyageId, entries}) {
 }
 
 const styles = StyleSheet.create({
-  hint: {flexGrow: 1, flexBasis: 140},
+  hint: {flexGrow: 1, flexBasis: 100},
 });

@@ -12,6 +12,7 @@ const CORNERS_PATH =
 export function Viewfinder({hint}) {
   return (
     <Column isFlexible gap="md" style={styles.viewfinder}>
+      <View style={styles.spacer} />
       <View aria-hidden style={styles.frame}>
         <Svg width="100%" height="100%" viewBox="0 0 100 100">
           <Path
@@ -35,9 +36,11 @@ export function Viewfinder({hint}) {
 const styles = StyleSheet.create({
   viewfinder: {
     alignItems: 'center',
-    justifyContent: 'center',
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
   },
+  // Not centred: the frame must hold still while the panel under it changes height.
+  spacer: {flexShrink: 20, height: 56},
   frame: {flexShrink: 1, width: FRAME_SIZE, height: FRAME_SIZE},
   hint: {
     paddingHorizontal: spacing.md,

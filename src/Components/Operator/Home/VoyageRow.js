@@ -1,6 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {joinDetails} from '../../../Services/text';
-import {formatVoyageTitle} from '../../../Services/voyages';
+import {
+  formatCheckedInCount,
+  formatVoyageTitle,
+} from '../../../Services/voyages';
 import {DEPARTURE_STATUS_STYLES} from '../../Cards/departureStatusStyles';
 import {PRODUCT_STYLES} from '../../Cards/productStyles';
 import {ListRow} from '../../Common/ListRow';
@@ -8,7 +11,7 @@ import {ListRow} from '../../Common/ListRow';
 /** One of today's voyages in a list: its check-in count, and its status unless it is on schedule. */
 export function VoyageRow({voyage, onPress}) {
   const {t} = useTranslation();
-  const {mode, status, checkedInPax, ticketedPax} = voyage;
+  const {mode, status} = voyage;
   const isOnSchedule = status === 'scheduled';
   return (
     <ListRow
@@ -19,8 +22,7 @@ export function VoyageRow({voyage, onPress}) {
       subtitle={joinDetails(
         !isOnSchedule && t(`trip.departureStatuses.${status}`),
         voyage.vesselOrFlightNo,
-        ticketedPax > 0 &&
-          t('operator.checkedInCount', {checkedInPax, ticketedPax}),
+        status !== 'cancelled' && formatCheckedInCount(voyage),
       )}
       onPress={onPress}
     />

@@ -35,5 +35,5 @@ export function ChipSetField({label, error, options, value, onChange}) {
 
 const styles = StyleSheet.create({
   chips: {rowGap: spacing.sm},
-  chip: {minWidth: '22%'},
+  chip: {minWidth: '22%', paddingHorizontal: 10},
 });

@@ -52,7 +52,7 @@ function FareAndCapacityFields({control, seatClass, seatsSold}) {
 }
 
 /** The classes on sale, each with its fare and capacity. `savedClasses` set the lower limits of an edit. */
-export function ClassFields({control, savedClasses = []}) {
+export function ClassFields({form: {control, clearErrors}, savedClasses = []}) {
   const {t} = useTranslation();
   const offeredClasses = useWatch({control, name: 'offeredClasses'});
   const getSeatsSold = name =>
@@ -76,7 +76,10 @@ export function ClassFields({control, savedClasses = []}) {
         component={ChipSetField}
         control={control}
         name="offeredClasses"
-        rules={{validate: validateOfferedClasses}}
+        rules={{
+          validate: validateOfferedClasses,
+          onChange: () => clearErrors('classes'),
+        }}
         label={t('schedules.form.offeredClasses')}
         options={SEAT_CLASSES.map(value => ({
           value,

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useDeleteVoyageMutation} from '../../../Services/Api/voyagesApi';
-import {formatVoyageSubtitle} from '../../../Services/voyages';
+import {formatVoyageTitle} from '../../../Services/voyages';
 import {ConfirmDialog} from '../../Common/ConfirmDialog';
 
 /** Confirms and deletes a voyage that has no bookings. */
@@ -20,7 +20,7 @@ export function DeleteVoyageDialog({voyage, onDeleted, onClose}) {
     <ConfirmDialog
       title={t('schedules.delete.dialogTitle')}
       message={t('schedules.delete.dialogMessage', {
-        voyage: formatVoyageSubtitle(voyage),
+        voyage: formatVoyageTitle(voyage),
       })}
       confirmTitle={t('schedules.delete.confirm')}
       isLoading={isLoading}

@@ -13,6 +13,7 @@ export function DepartureFields({
   minDate,
   timeHint,
   validateDepartAt,
+  onTimeChange,
 }) {
   const {t} = useTranslation();
   const departTime = useWatch({control, name: 'departTime'});
@@ -32,6 +33,7 @@ export function DepartureFields({
         name="departTime"
         rules={{
           required: t('validation.required'),
+          onChange: ({target}) => onTimeChange?.(target.value),
           validate: (_, values) => validateDepartAt(getDepartAt(values)),
         }}
         label={t('schedules.form.departTime')}

@@ -12,7 +12,7 @@ import {ChipSetField} from './ChipSetField';
 const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** Repeats a new voyage on chosen weekdays, from its departure date until a last date. */
-export function RecurrenceFields({control}) {
+export function RecurrenceFields({form: {control, clearErrors}}) {
   const {t, i18n} = useTranslation();
   const {maxRecurrenceDays} = useAppConfig();
   const [isRecurring, departDate] = useWatch({
@@ -39,6 +39,7 @@ export function RecurrenceFields({control}) {
         component={SwitchRow}
         control={control}
         name="isRecurring"
+        rules={{onChange: () => clearErrors(['weekdays', 'untilDate'])}}
         icon="repeat"
         title={t('schedules.form.repeat')}
         subtitle={t('schedules.form.repeatHint')}

@@ -74,6 +74,7 @@ export function RouteFields({form: {control, setValue}, isNewVoyage}) {
         {...nameProps}
         name="vesselOrFlightNo"
         label={t(`schedules.form.${mode}.vessel`)}
+        autoCapitalize={mode === 'flight' ? 'characters' : 'words'}
       />
     </Card>
   );

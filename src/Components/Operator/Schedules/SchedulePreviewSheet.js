@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useIsOffline} from '../../../Hooks/useIsOffline';
 import {formatInWib} from '../../../Services/dateTime';
 import {joinDetails} from '../../../Services/text';
 import {formatVoyageTitle} from '../../../Services/voyages';
@@ -8,6 +9,7 @@ import {Button} from '../../Common/Button';
 import {ErrorBanner} from '../../Common/ErrorBanner';
 import {LabeledValue} from '../../Common/LabeledValue';
 import {Column, Row} from '../../Common/Layout';
+import {OfflineReason} from '../../Common/OfflineReason';
 import {StatusChip} from '../../Common/StatusChip';
 import {BottomSheet} from '../../Sheets/BottomSheet';
 
@@ -44,6 +46,7 @@ export function SchedulePreviewSheet({
   onClose,
 }) {
   const {t} = useTranslation();
+  const isOffline = useIsOffline();
   const newCount = occurrences.filter(({isDuplicate}) => !isDuplicate).length;
   const duplicateCount = occurrences.length - newCount;
   return (
@@ -53,10 +56,11 @@ export function SchedulePreviewSheet({
       footer={
         <>
           <ErrorBanner error={error} onRetry={onConfirm} />
+          <OfflineReason />
           <Button
             title={t('schedules.preview.confirm', {count: newCount})}
             isLoading={isSaving}
-            isDisabled={newCount === 0}
+            isDisabled={newCount === 0 || isOffline}
             onPress={onConfirm}
           />
         </>

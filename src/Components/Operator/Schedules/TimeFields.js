@@ -1,16 +1,12 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useServerNow} from '../../../Hooks/useServerNow';
+import {formatDuration, getWibDate, isBefore} from '../../../Services/dateTime';
 import {
-  formatDuration,
-  getMinutesBetween,
-  getWibDate,
-  isBefore,
-} from '../../../Services/dateTime';
-import {
-  getArriveAt,
-  getDepartAt,
+  getDurationMinutes,
+  hasDuration,
   isOvernight,
+  shiftArriveTime,
 } from '../../../Services/voyageForm';
 import {AppText} from '../../Common/AppText';
 import {Card} from '../../Common/Card';
@@ -19,13 +15,10 @@ import {TimeField} from '../../Forms/PickerField';
 import {DepartureFields} from './DepartureFields';
 
 function describeArrival(times, t) {
-  const {departTime, arriveTime} = times;
-  if (!departTime || !arriveTime || departTime === arriveTime) {
+  if (!hasDuration(times)) {
     return t('schedules.form.overnightHint');
   }
-  const duration = formatDuration(
-    getMinutesBetween(getDepartAt(times), getArriveAt(times)),
-  );
+  const duration = formatDuration(getDurationMinutes(times));
   return t(
     isOvernight(times)
       ? 'schedules.form.arrivesNextDay'
@@ -35,13 +28,22 @@ function describeArrival(times, t) {
 }
 
 /** The departure and arrival of a voyage. An edit can keep a `savedDepartAt` that has passed. */
-export function TimeFields({control, savedDepartAt}) {
+export function TimeFields({form: {control, setValue}, savedDepartAt}) {
   const {t} = useTranslation();
   const now = useServerNow();
   const [departDate, departTime, arriveTime] = useWatch({
     control,
     name: ['departDate', 'departTime', 'arriveTime'],
   });
+  const times = {departDate, departTime, arriveTime};
+
+  // Otherwise, moving the departure past the arrival would make the voyage overnight.
+  function moveArrival(newDepartTime) {
+    if (hasDuration(times)) {
+      setValue('arriveTime', shiftArriveTime(times, newDepartTime));
+    }
+  }
+
   return (
     <Card>
       <AppText role="heading" variant="subheading">
@@ -50,6 +52,7 @@ export function TimeFields({control, savedDepartAt}) {
       <DepartureFields
         control={control}
         minDate={getWibDate(now)}
+        onTimeChange={moveArrival}
         validateDepartAt={departAt =>
           departAt === savedDepartAt ||
           isBefore(now, departAt) ||
@@ -66,7 +69,7 @@ export function TimeFields({control, savedDepartAt}) {
             time !== values.departTime || t('errors.arrival_before_departure'),
         }}
         label={t('schedules.form.arriveTime')}
-        hint={describeArrival({departDate, departTime, arriveTime}, t)}
+        hint={describeArrival(times, t)}
       />
     </Card>
   );

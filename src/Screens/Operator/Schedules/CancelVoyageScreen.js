@@ -4,17 +4,18 @@ import {ConfirmDialog} from '../../../Components/Common/ConfirmDialog';
 import {useToast} from '../../../Components/Common/Toast';
 import {EffectBanner} from '../../../Components/Operator/Schedules/EffectBanner';
 import {ReasonFields} from '../../../Components/Operator/Schedules/ReasonFields';
-import {ScheduleFormFrame} from '../../../Components/Operator/Schedules/ScheduleFormFrame';
 import {
   useCancelVoyageMutation,
   useFetchLatestVoyageMutation,
 } from '../../../Services/Api/voyagesApi';
 import {formatRupiah} from '../../../Services/currency';
+import {formatShortDate} from '../../../Services/dateTime';
 import {buildReasonValues} from '../../../Services/voyageForm';
 import {
   formatVoyageSubtitle,
   formatVoyageTitle,
 } from '../../../Services/voyages';
+import {ScheduleFormFrame} from './ScheduleFormFrame';
 
 /** Cancels a voyage, after a dialog with the bookings and money affected. Route params: `{voyage}`. */
 export function CancelVoyageScreen({navigation, route}) {
@@ -53,14 +54,14 @@ export function CancelVoyageScreen({navigation, route}) {
       subtitle={formatVoyageSubtitle(voyage)}
       submitTitle={t('common.continue')}
       error={latestVoyage.error}
-      onSubmit={() => fetchVoyage(voyage.id)}
-      onBack={navigation.goBack}>
+      onSubmit={() => fetchVoyage(voyage.id)}>
       <EffectBanner voyage={voyage} message={t('schedules.cancel.effect')} />
       <ReasonFields control={form.control} />
       {latestVoyage.isSuccess && (
         <ConfirmDialog
           title={t('schedules.cancel.dialogTitle', {
             voyage: formatVoyageTitle(latestVoyage.data),
+            date: formatShortDate(latestVoyage.data.departAt),
           })}
           message={t('schedules.cancel.dialogMessage', {
             count: latestVoyage.data.activeBookingCount,

@@ -8,7 +8,6 @@ import {FormField} from '../../../Components/Forms/FormField';
 import {DepartureFields} from '../../../Components/Operator/Schedules/DepartureFields';
 import {EffectBanner} from '../../../Components/Operator/Schedules/EffectBanner';
 import {ReasonFields} from '../../../Components/Operator/Schedules/ReasonFields';
-import {ScheduleFormFrame} from '../../../Components/Operator/Schedules/ScheduleFormFrame';
 import {useServerNow} from '../../../Hooks/useServerNow';
 import {useDelayVoyageMutation} from '../../../Services/Api/voyagesApi';
 import {formatDateTime, getWibDate, isBefore} from '../../../Services/dateTime';
@@ -18,6 +17,7 @@ import {
   getDepartAt,
 } from '../../../Services/voyageForm';
 import {formatVoyageSubtitle} from '../../../Services/voyages';
+import {ScheduleFormFrame} from './ScheduleFormFrame';
 
 /** Delays a voyage to a new time or until further notice, or changes its delay. Route params: `{voyage}`. */
 export function DelayVoyageScreen({navigation, route}) {
@@ -64,14 +64,14 @@ export function DelayVoyageScreen({navigation, route}) {
       subtitle={formatVoyageSubtitle(voyage)}
       submitTitle={t('schedules.delay.submit')}
       error={error}
-      onSubmit={handleSubmit}
-      onBack={navigation.goBack}>
+      onSubmit={handleSubmit}>
       <EffectBanner voyage={voyage} message={t('schedules.delay.effect')} />
       <Card>
         <FormField
           component={SegmentedControl}
           control={control}
           name="isDepartureTimeUnknown"
+          rules={{onChange: () => form.clearErrors('departTime')}}
           options={[
             {value: false, label: t('schedules.delay.newTime')},
             {value: true, label: t('schedules.delay.unknownTime')},

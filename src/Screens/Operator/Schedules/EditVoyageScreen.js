@@ -5,7 +5,6 @@ import {ConfirmDialog} from '../../../Components/Common/ConfirmDialog';
 import {useToast} from '../../../Components/Common/Toast';
 import {ClassFields} from '../../../Components/Operator/Schedules/ClassFields';
 import {RouteFields} from '../../../Components/Operator/Schedules/RouteFields';
-import {ScheduleFormFrame} from '../../../Components/Operator/Schedules/ScheduleFormFrame';
 import {TimeFields} from '../../../Components/Operator/Schedules/TimeFields';
 import {
   useFetchLatestVoyageMutation,
@@ -17,6 +16,7 @@ import {
   willNotifyTravellers,
 } from '../../../Services/voyageForm';
 import {formatVoyageSubtitle} from '../../../Services/voyages';
+import {ScheduleFormFrame} from './ScheduleFormFrame';
 
 /** Edits one voyage, and asks first when that notifies travellers. Route params: `{voyage}`. */
 export function EditVoyageScreen({navigation, route}) {
@@ -61,11 +61,10 @@ export function EditVoyageScreen({navigation, route}) {
       subtitle={formatVoyageSubtitle(voyage)}
       submitTitle={t('common.save')}
       error={!unconfirmedInput && (latestVoyage.error ?? update.error)}
-      onSubmit={handleSubmit}
-      onBack={navigation.goBack}>
+      onSubmit={handleSubmit}>
       <RouteFields form={form} />
-      <TimeFields control={form.control} savedDepartAt={voyage.departAt} />
-      <ClassFields control={form.control} savedClasses={voyage.classes} />
+      <TimeFields form={form} savedDepartAt={voyage.departAt} />
+      <ClassFields form={form} savedClasses={voyage.classes} />
       {unconfirmedInput && (
         <ConfirmDialog
           variant="primary"

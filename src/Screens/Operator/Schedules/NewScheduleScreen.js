@@ -4,7 +4,6 @@ import {useToast} from '../../../Components/Common/Toast';
 import {ClassFields} from '../../../Components/Operator/Schedules/ClassFields';
 import {RecurrenceFields} from '../../../Components/Operator/Schedules/RecurrenceFields';
 import {RouteFields} from '../../../Components/Operator/Schedules/RouteFields';
-import {ScheduleFormFrame} from '../../../Components/Operator/Schedules/ScheduleFormFrame';
 import {SchedulePreviewSheet} from '../../../Components/Operator/Schedules/SchedulePreviewSheet';
 import {TimeFields} from '../../../Components/Operator/Schedules/TimeFields';
 import {useServerNow} from '../../../Hooks/useServerNow';
@@ -18,6 +17,7 @@ import {
   buildScheduleInput,
   buildScheduleValues,
 } from '../../../Services/voyageForm';
+import {ScheduleFormFrame} from './ScheduleFormFrame';
 
 /**
  * Adds a voyage once, or on chosen weekdays after a preview.
@@ -66,12 +66,11 @@ export function NewScheduleScreen({navigation, route}) {
       subtitle={t('schedules.create.subtitle')}
       submitTitle={t(isRecurring ? 'schedules.create.preview' : 'common.save')}
       error={isRecurring ? preview.error : creation.error}
-      onSubmit={handleSubmit}
-      onBack={navigation.goBack}>
+      onSubmit={handleSubmit}>
       <RouteFields isNewVoyage form={form} />
-      <TimeFields control={form.control} />
-      <ClassFields control={form.control} />
-      <RecurrenceFields control={form.control} />
+      <TimeFields form={form} />
+      <ClassFields form={form} />
+      <RecurrenceFields form={form} />
       {preview.isSuccess && (
         <SchedulePreviewSheet
           schedule={preview.originalArgs}

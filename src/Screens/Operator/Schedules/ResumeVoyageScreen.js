@@ -4,12 +4,12 @@ import {Card} from '../../../Components/Common/Card';
 import {useToast} from '../../../Components/Common/Toast';
 import {DepartureFields} from '../../../Components/Operator/Schedules/DepartureFields';
 import {EffectBanner} from '../../../Components/Operator/Schedules/EffectBanner';
-import {ScheduleFormFrame} from '../../../Components/Operator/Schedules/ScheduleFormFrame';
 import {useServerNow} from '../../../Hooks/useServerNow';
 import {useResumeVoyageMutation} from '../../../Services/Api/voyagesApi';
 import {getWibDate, isBefore} from '../../../Services/dateTime';
 import {buildNewTimeValues, getDepartAt} from '../../../Services/voyageForm';
 import {formatVoyageSubtitle} from '../../../Services/voyages';
+import {ScheduleFormFrame} from './ScheduleFormFrame';
 
 /** Returns a delayed voyage to `scheduled`, at a time that is still ahead. Route params: `{voyage}`. */
 export function ResumeVoyageScreen({navigation, route}) {
@@ -42,8 +42,7 @@ export function ResumeVoyageScreen({navigation, route}) {
       subtitle={formatVoyageSubtitle(voyage)}
       submitTitle={t('schedules.resume.submit')}
       error={error}
-      onSubmit={handleSubmit}
-      onBack={navigation.goBack}>
+      onSubmit={handleSubmit}>
       <EffectBanner voyage={voyage} message={t('schedules.resume.effect')} />
       <Card>
         <DepartureFields

@@ -11,6 +11,7 @@ import {useResource} from '../../../Hooks/useResource';
 import {getVoyage} from '../../../Services/Api/voyagesApi';
 import {addDays, getWibDate} from '../../../Services/dateTime';
 import {
+  formatCheckedInCount,
   formatVoyageSubtitle,
   listVoyageActions,
 } from '../../../Services/voyages';
@@ -67,10 +68,7 @@ export function VoyageScreen({navigation, route}) {
                 <ListRow
                   icon="format-list-checks"
                   title={t('manifest.title')}
-                  subtitle={t('operator.checkedInCount', {
-                    checkedInPax: voyage.checkedInPax,
-                    ticketedPax: voyage.ticketedPax,
-                  })}
+                  subtitle={formatCheckedInCount(voyage)}
                   onPress={() => navigation.navigate('Manifest', {voyageId})}
                 />
                 <ListRow
