@@ -1,3 +1,5 @@
+import {ListingFormScreen} from '../../Screens/Operator/Listings/ListingFormScreen';
+import {ListingsScreen} from '../../Screens/Operator/Listings/ListingsScreen';
 import {ShuttleScreen} from '../../Screens/Shuttle/ShuttleScreen';
 import {TourDetailScreen} from '../../Screens/Tours/TourDetailScreen';
 import {TourListScreen} from '../../Screens/Tours/TourListScreen';
@@ -6,4 +8,6 @@ export const PRODUCT_SCREENS = {
   TourList: TourListScreen,
   TourDetail: TourDetailScreen,
   Shuttle: ShuttleScreen,
+  Listings: ListingsScreen,
+  ListingForm: ListingFormScreen,
 };
