@@ -1,0 +1,75 @@
+import {useState} from 'react';
+import {useFormState} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useExclusiveAction} from '../../../Hooks/useExclusiveAction';
+import {useIsOffline} from '../../../Hooks/useIsOffline';
+import {Button} from '../../Common/Button';
+import {ConfirmDialog} from '../../Common/ConfirmDialog';
+import {ErrorBanner} from '../../Common/ErrorBanner';
+import {OfflineReason} from '../../Common/OfflineReason';
+import {BottomSheet} from '../../Sheets/BottomSheet';
+
+/**
+ * A sheet around a short `form`. It submits once at a time, stays open until the reply has
+ * arrived, and asks before it discards typed text.
+ */
+export function FormSheet({
+  form,
+  title,
+  submitTitle,
+  submitVariant,
+  error,
+  onSubmit,
+  onClose,
+  children,
+}) {
+  const {t} = useTranslation();
+  const isOffline = useIsOffline();
+  const {isDirty} = useFormState({control: form.control});
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [submitForm, isSubmitting] = useExclusiveAction(
+    form.handleSubmit(values => onSubmit(values)),
+  );
+
+  function handleClose() {
+    if (isSubmitting) {
+      return;
+    }
+    if (isDirty) {
+      setIsConfirmingDiscard(true);
+    } else {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheet
+      title={title}
+      onClose={handleClose}
+      footer={
+        <>
+          <ErrorBanner error={error} onRetry={submitForm} />
+          <OfflineReason />
+          <Button
+            variant={submitVariant}
+            title={submitTitle}
+            isLoading={isSubmitting}
+            isDisabled={isOffline}
+            onPress={submitForm}
+          />
+        </>
+      }>
+      {children}
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          title={t('common.discard.title')}
+          message={t('common.discard.message')}
+          confirmTitle={t('common.discard.confirm')}
+          cancelTitle={t('common.discard.cancel')}
+          onConfirm={onClose}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </BottomSheet>
+  );
+}
