@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {buildPassengerValues} from '../Services/passengerForm';
 
@@ -36,31 +36,33 @@ export function usePassengerEntries({onComplete, ...options}) {
     mode: 'onTouched',
     defaultValues: entries[openIndex]?.values,
   });
+  const loadedIndex = useRef(openIndex);
 
-  function storeOpenEntry(isComplete) {
-    const nextEntries = entries.map((entry, index) =>
+  const readEntries = isComplete =>
+    entries.map((entry, index) =>
       index === openIndex ? {values: form.getValues(), isComplete} : entry,
     );
-    setEntries(nextEntries);
-    return nextEntries;
-  }
 
-  function loadEntry(index) {
-    form.reset(entries[index]?.values);
-    setOpenIndex(index);
+  function switchEntry(nextEntries, nextIndex) {
+    // On a second tap before the next render, `form` already holds the values of another entry.
+    if (loadedIndex.current === openIndex) {
+      loadedIndex.current = nextIndex;
+      form.reset(nextEntries[nextIndex]?.values);
+      setEntries(nextEntries);
+      setOpenIndex(nextIndex);
+    }
   }
 
   /** Opens another entry. The one that closes keeps its text, valid or not. */
   async function openEntry(index) {
-    storeOpenEntry(await form.trigger());
-    loadEntry(index);
+    switchEntry(readEntries(await form.trigger()), index);
   }
 
   /** Validates the open entry, then opens the next incomplete one or calls `onComplete`. */
   const submitEntry = form.handleSubmit(() => {
-    const nextEntries = storeOpenEntry(true);
+    const nextEntries = readEntries(true);
     const nextIndex = findIncompleteIndex(nextEntries);
-    loadEntry(nextIndex);
+    switchEntry(nextEntries, nextIndex);
     if (nextIndex === -1) {
       onComplete(nextEntries);
     }

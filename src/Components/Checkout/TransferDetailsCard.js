@@ -15,9 +15,9 @@ const ACCOUNT_GROUP_SIZE = 4;
 function CopyRow({label, value, copiedText}) {
   const isNarrowLayout = useIsNarrowLayout();
   return (
-    <Row gap="sm" style={styles.row}>
+    <Row gap="sm" isSpread isWrapping style={styles.row}>
       <LabeledValue
-        isFlexible
+        style={styles.value}
         variant={isNarrowLayout ? 'subheading' : 'numericValue'}
         label={label}
         value={value}
@@ -62,4 +62,5 @@ export function TransferDetailsCard({
 
 const styles = StyleSheet.create({
   row: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+  value: {flexShrink: 1},
 });

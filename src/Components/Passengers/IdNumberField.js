@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useAppConfig} from '../../Hooks/useAppConfig';
+import {useIsNarrowLayout} from '../../Hooks/useIsNarrowLayout';
 import {formatIdNumber} from '../../Services/passengerForm';
 import {normalizeIdentifier} from '../../Services/text';
 import {AppText} from '../Common/AppText';
@@ -11,6 +12,8 @@ export function IdNumberField({idType, value, onChange, onBlur, ...props}) {
   const {nikLength} = useAppConfig();
   const isNik = idType === 'nik';
   const digitCount = normalizeIdentifier(value).length;
+  // A narrow field has no room for the counter beside a complete number.
+  const isCounterHidden = useIsNarrowLayout() && digitCount === nikLength;
 
   // Regrouping after an edit in the middle would move the cursor, so that waits for blur.
   function handleChange(text) {
@@ -34,7 +37,8 @@ export function IdNumberField({idType, value, onChange, onBlur, ...props}) {
       onChange={handleChange}
       onBlur={handleBlur}
       trailing={
-        isNik && (
+        isNik &&
+        !isCounterHidden && (
           <AppText
             variant="caption"
             color={digitCount > nikLength ? 'danger' : 'textSecondary'}>

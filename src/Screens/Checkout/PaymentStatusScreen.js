@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CardAttemptBanner} from '../../Components/Checkout/CardAttemptBanner';
 import {DeadlineBanner} from '../../Components/Checkout/DeadlineBanner';
@@ -59,7 +59,8 @@ function NextStepButton({booking, state, navigation}) {
 
 /**
  * The payment of one booking: the choice of method while it is payable, and then the result.
- * Route params: `{bookingId, method?, opensCardPage?}`; `method` is preselected.
+ * Route params: `{bookingId, method?, opensCardPage?}`; `method` is preselected, and
+ * `opensCardPage` starts a card payment on arrival.
  */
 export function PaymentStatusScreen({navigation, route}) {
   const {t} = useTranslation();
@@ -77,6 +78,12 @@ export function PaymentStatusScreen({navigation, route}) {
       openCardPageOnArrival();
     }
   }, [opensCardPage]);
+
+  // A result appears at the top, which a small phone has scrolled past to reach the methods.
+  const scrollView = useRef(null);
+  useEffect(() => {
+    scrollView.current.scrollTo({y: 0, animated: false});
+  }, [state, card.isOpening]);
 
   function renderFooter() {
     if (!isPayable(state)) {
@@ -159,7 +166,9 @@ export function PaymentStatusScreen({navigation, route}) {
       }
       onBack={navigation.goBack}
       footer={booking && renderFooter()}>
-      <ResourceView resource={resource}>{renderContent}</ResourceView>
+      <ResourceView ref={scrollView} resource={resource}>
+        {renderContent}
+      </ResourceView>
     </Screen>
   );
 }
