@@ -91,6 +91,19 @@ test('checks in a whole booking from the manifest', async ({app}) => {
   await expect(app.getText(/^Checked in 06:1\d$/)).toHaveCount(2);
 });
 
+test('shows the first match when a scrolled manifest is searched', async ({
+  app,
+}) => {
+  const {operator, departure} = await createConfirmedBooking({pax: 10});
+  await app.launchApp({user: operator});
+  await app.openScreen('Manifest', {voyageId: departure.voyageId});
+  await app.getText('Siti Rahmawati').scrollIntoViewIfNeeded();
+
+  await app.getField('Name, ID or reference').fill('3525');
+
+  await expect(app.getText('Ahmad Fauzi')).toBeInViewport();
+});
+
 test('downloads the manifest as an XLSX file', async ({app}) => {
   const {operator, departure} = await createBookingForToday();
   await app.launchApp({user: operator});

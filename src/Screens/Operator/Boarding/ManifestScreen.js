@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {ResourceList} from '../../../Components/Common/ResourceList';
@@ -32,6 +32,7 @@ export function ManifestScreen({navigation, route}) {
   const manifest = useResource(getManifest, voyageId, {
     pollingInterval: BOARDING_REFRESH_INTERVAL_MS,
   });
+  const list = useRef(null);
   const [query, setQuery] = useState('');
   const [bookingStatus, setBookingStatus] = useState('all');
   const [selectedBookingId, setSelectedBookingId] = useState(null);
@@ -46,6 +47,11 @@ export function ManifestScreen({navigation, route}) {
     ({bookingId}) => bookingId === selectedBookingId,
   );
   const emptyKey = entries.length > 0 ? 'manifest.noMatch' : 'manifest.empty';
+
+  function handleQueryChange(text) {
+    setQuery(text);
+    list.current.scrollToOffset({offset: 0, animated: false});
+  }
 
   const handleCheckIn = useCallback(({bookingId}) => {
     Keyboard.dismiss();
@@ -63,11 +69,12 @@ export function ManifestScreen({navigation, route}) {
           <SearchField
             placeholder={t('manifest.search')}
             value={query}
-            onChange={setQuery}
+            onChange={handleQueryChange}
           />
         </ScreenHeader>
       }>
       <ResourceList
+        ref={list}
         resource={manifest}
         items={matchingEntries}
         windowSize={LIST_WINDOW_SIZE}
