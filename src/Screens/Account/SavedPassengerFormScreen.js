@@ -1,14 +1,15 @@
+import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {SubmitFooter} from '../../Components/Checkout/SubmitFooter';
 import {Card} from '../../Components/Common/Card';
 import {Screen} from '../../Components/Common/Screen';
 import {ScrollContent} from '../../Components/Common/ScrollContent';
-import {useToast} from '../../Components/Common/Toast';
 import {DiscardGuard} from '../../Components/Forms/DiscardGuard';
 import {PassengerFields} from '../../Components/Passengers/PassengerFields';
 import {RemovePassengerButton} from '../../Components/Passengers/RemovePassengerButton';
 import {useExclusiveAction} from '../../Hooks/useExclusiveAction';
+import {useReturnOnSuccess} from '../../Hooks/useReturnOnSuccess';
 import {
   listSavedPassengers,
   useSavePassengersMutation,
@@ -23,7 +24,7 @@ import {
 export function SavedPassengerFormScreen({navigation, route}) {
   const {t} = useTranslation();
   const {passenger} = route.params;
-  const showToast = useToast();
+  const [isRemoved, setIsRemoved] = useState(false);
   const form = useForm({
     mode: 'onTouched',
     defaultValues: buildPassengerValues(passenger),
@@ -36,20 +37,18 @@ export function SavedPassengerFormScreen({navigation, route}) {
     ({id}) => id !== passenger?.id,
   );
 
-  function closeForm(message) {
-    showToast(message);
-    navigation.popTo('SavedPassengers');
-  }
+  useReturnOnSuccess(
+    creation.isSuccess || update.isSuccess,
+    t('passengers.saved.savedToast'),
+  );
+  useReturnOnSuccess(isRemoved, t('passengers.saved.removedToast'));
 
   const [submitForm, isSubmitting] = useExclusiveAction(
-    form.handleSubmit(async values => {
+    form.handleSubmit(values => {
       const input = parsePassengerValues(values);
-      const {error} = await (passenger
+      return passenger
         ? updatePassenger({passengerId: passenger.id, passenger: input})
-        : savePassengers([input]));
-      if (!error) {
-        closeForm(t('passengers.saved.savedToast'));
-      }
+        : savePassengers([input]);
     }),
   );
 
@@ -73,7 +72,7 @@ export function SavedPassengerFormScreen({navigation, route}) {
         {passenger && (
           <RemovePassengerButton
             passenger={passenger}
-            onRemoved={() => closeForm(t('passengers.saved.removedToast'))}
+            onRemoved={() => setIsRemoved(true)}
           />
         )}
       </ScrollContent>
