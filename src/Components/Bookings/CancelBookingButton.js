@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useExclusiveAction} from '../../Hooks/useExclusiveAction';
 import {useIsOffline} from '../../Hooks/useIsOffline';
 import {useCancelUnpaidBookingMutation} from '../../Services/Api/bookingsApi';
 import {Button} from '../Common/Button';
@@ -9,15 +10,15 @@ import {useToast} from '../Common/Toast';
 function CancellationDialog({bookingId, onClose}) {
   const {t} = useTranslation();
   const showToast = useToast();
-  const [cancelBooking, {isLoading, error}] = useCancelUnpaidBookingMutation();
+  const [cancelBooking, {error}] = useCancelUnpaidBookingMutation();
 
-  async function handleConfirm() {
+  const [handleConfirm, isCancelling] = useExclusiveAction(async () => {
     const result = await cancelBooking(bookingId);
     if (!result.error) {
       showToast(t('bookings.cancel.done'));
       onClose();
     }
-  }
+  });
 
   return (
     <ConfirmDialog
@@ -25,7 +26,7 @@ function CancellationDialog({bookingId, onClose}) {
       message={t('bookings.cancel.message')}
       confirmTitle={t('bookings.cancel.confirm')}
       cancelTitle={t('bookings.cancel.keep')}
-      isLoading={isLoading}
+      isLoading={isCancelling}
       error={error}
       onConfirm={handleConfirm}
       onClose={onClose}

@@ -7,9 +7,10 @@ import {ErrorBanner} from '../Common/ErrorBanner';
 import {Column} from '../Common/Layout';
 import {OfflineReason} from '../Common/OfflineReason';
 
-/** The two ways on from a cancelled voyage: the selected `departure`, if any, or the `refund`. */
+/** The choice after a cancelled voyage: move to the selected `departure`, or take the `refund`. */
 export function RebookingFooter({
   departure,
+  isRefundOnly,
   refund,
   isLoading,
   error,
@@ -23,19 +24,23 @@ export function RebookingFooter({
       <ErrorBanner error={error} onRetry={departure && onRebook} />
       <OfflineReason />
       <Column>
-        {departure && (
+        {!isRefundOnly && (
           <Button
-            title={t('bookings.rebooking.confirm', {
-              date: formatShortDate(departure.departAt),
-            })}
+            title={
+              departure
+                ? t('bookings.rebooking.confirm', {
+                    date: formatShortDate(departure.departAt),
+                  })
+                : t('bookings.rebooking.choose')
+            }
             isLoading={isLoading}
-            isDisabled={isOffline}
+            isDisabled={isOffline || !departure}
             onPress={() => onRebook()}
           />
         )}
         <Button
           isCompact
-          variant={departure ? 'text' : 'secondary'}
+          variant={isRefundOnly ? 'secondary' : 'text'}
           title={t('bookings.rebooking.refundInstead', {
             amount: formatRupiah(refund.amountIdr),
           })}

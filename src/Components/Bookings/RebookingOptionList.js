@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useIsNarrowLayout} from '../../Hooks/useIsNarrowLayout';
 import {
   describeCancellation,
   formatTimestamp,
@@ -18,29 +19,33 @@ import {RadioCard} from '../Forms/RadioCard';
 
 const WEATHER_REASONS = ['high_waves', 'bad_weather'];
 
-function RebookingOffer({booking, refund}) {
+function RebookingOffer({booking, refund, isCompact}) {
   const {t} = useTranslation();
   const {type, trip, pax} = booking;
   const {title, message: operatorNote} = describeCancellation(booking);
+  const message = t(`bookings.rebooking.offer.${type}`, {
+    amount: formatRupiah(refund.amountIdr),
+  });
+  const illustration = WEATHER_REASONS.includes(trip.statusReason)
+    ? 'highWaves'
+    : 'noDepartures';
   return (
-    <Column gap="xs">
-      <StateMessage
-        illustration={
-          WEATHER_REASONS.includes(trip.statusReason)
-            ? 'highWaves'
-            : 'noDepartures'
-        }
-        title={title}
-        message={t(`bookings.rebooking.offer.${type}`, {
-          amount: formatRupiah(refund.amountIdr),
-        })}
-      />
-      <Column gap="md">
-        {Boolean(operatorNote) && <Banner message={operatorNote} />}
-        <AppText role="heading" variant="heading">
-          {t(`bookings.rebooking.options.${type}`, {count: pax})}
-        </AppText>
-      </Column>
+    <Column gap="sm">
+      {isCompact ? (
+        <Banner tone="warning" title={title} message={message} />
+      ) : (
+        <StateMessage
+          illustration={illustration}
+          title={title}
+          message={message}
+        />
+      )}
+      {Boolean(operatorNote) && (
+        <Banner icon="bullhorn-outline" message={operatorNote} />
+      )}
+      <AppText role="heading" variant="heading">
+        {t(`bookings.rebooking.options.${type}`, {count: pax})}
+      </AppText>
     </Column>
   );
 }
@@ -54,6 +59,9 @@ export function RebookingOptionList({
   onSelect,
 }) {
   const {t} = useTranslation();
+  // The illustration must not push the departures, or Retry, out of view.
+  const isCompact =
+    useIsNarrowLayout() || (Boolean(options.error) && !options.data);
 
   function renderOption(departure) {
     const isOtherTerminal =
@@ -79,7 +87,13 @@ export function RebookingOptionList({
   return (
     <ResourceList
       resource={options}
-      header={<RebookingOffer booking={booking} refund={refund} />}
+      header={
+        <RebookingOffer
+          booking={booking}
+          refund={refund}
+          isCompact={isCompact}
+        />
+      }
       renderItem={renderOption}
       empty={
         <SectionedCard>

@@ -1,7 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {selectIsSignedIn} from '../../Reducers/sessionSlice';
+import {
+  selectIsSessionExpired,
+  selectIsSignedIn,
+} from '../../Reducers/sessionSlice';
 import {spacing} from '../../Theme';
 import {Banner} from '../Common/Banner';
 import {Card} from '../Common/Card';
@@ -15,15 +18,17 @@ import {StateMessage} from '../Common/StateMessage';
 export function SessionGate({resource, onSignIn, children}) {
   const {t} = useTranslation();
   const isSignedIn = useSelector(selectIsSignedIn);
+  const isExpired = useSelector(selectIsSessionExpired);
 
   if (!isSignedIn && !resource.data) {
+    const promptKey = isExpired ? 'sessionExpired' : 'guest';
     return (
       <ScrollContent>
         <Card>
           <StateMessage
             illustration="noTrips"
-            title={t('bookings.guestTitle')}
-            message={t('bookings.guestMessage')}
+            title={t(`bookings.${promptKey}.title`)}
+            message={t(`bookings.${promptKey}.message`)}
             actionTitle={t('common.signIn')}
             onAction={onSignIn}
           />

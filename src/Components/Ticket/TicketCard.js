@@ -57,19 +57,23 @@ function CodeSection({booking}) {
   const {code, checkedInAt} = booking.ticket;
   return (
     <CardSection style={styles.code}>
+      <Column gap="xs">
+        {Boolean(checkedInAt) && (
+          <Banner
+            {...BOOKING_STATUS_STYLES.used}
+            title={t('ticket.checkedInAt', {
+              time: formatTimestamp(checkedInAt),
+            })}
+          />
+        )}
+        <TicketCode code={code} />
+        {!checkedInAt && (
+          <AppText variant="caption" color="textSecondary" align="center">
+            {t(`ticket.instructions.${booking.type}`)}
+          </AppText>
+        )}
+      </Column>
       <DisruptionBanner booking={booking} />
-      {Boolean(checkedInAt) && (
-        <Banner
-          {...BOOKING_STATUS_STYLES.used}
-          title={t('ticket.checkedInAt', {time: formatTimestamp(checkedInAt)})}
-        />
-      )}
-      <TicketCode code={code} />
-      {!checkedInAt && (
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t(`ticket.instructions.${booking.type}`)}
-        </AppText>
-      )}
     </CardSection>
   );
 }
@@ -109,5 +113,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   trip: {paddingBottom: spacing.sm},
-  code: {gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.lg},
+  code: {paddingTop: spacing.xs, paddingBottom: spacing.lg},
 });

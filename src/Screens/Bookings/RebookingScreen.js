@@ -9,6 +9,7 @@ import {SessionGate} from '../../Components/Bookings/SessionGate';
 import {IconButton} from '../../Components/Common/IconButton';
 import {ResourceView} from '../../Components/Common/ResourceView';
 import {Screen} from '../../Components/Common/Screen';
+import {useExclusiveAction} from '../../Hooks/useExclusiveAction';
 import {useBooking, useRebookingOptions} from '../../Hooks/useOwnBookings';
 import {useReturnOnSuccess} from '../../Hooks/useReturnOnSuccess';
 import {useSignInGate} from '../../Hooks/useSignInGate';
@@ -31,7 +32,7 @@ export function RebookingScreen({navigation, route}) {
   const rebookableRefund = booking?.refunds.find(isRebookableRefund);
   const options = useRebookingOptions(bookingId, Boolean(rebookableRefund));
   const [selectedId, setSelectedId] = useState(null);
-  const [rebookBooking, {data: movedBooking, isSuccess, isLoading, error}] =
+  const [rebookBooking, {data: movedBooking, isSuccess, error}] =
     useRebookBookingMutation();
 
   // A selected departure that sells out is never replaced by another one.
@@ -46,10 +47,10 @@ export function RebookingScreen({navigation, route}) {
       t('bookings.rebooking.done', {time: formatTripTime(movedBooking)}),
   );
 
-  function handleRebook() {
+  const [handleRebook, isRebooking] = useExclusiveAction(() => {
     setSelectedId(departure.id);
-    rebookBooking({bookingId, departureId: departure.id});
-  }
+    return rebookBooking({bookingId, departureId: departure.id});
+  });
 
   const openRefundRequest = refund =>
     navigateSignedIn('RefundRequest', {refund});
@@ -87,8 +88,9 @@ export function RebookingScreen({navigation, route}) {
         rebookableRefund && (
           <RebookingFooter
             departure={departure}
+            isRefundOnly={options.data?.items.length === 0}
             refund={rebookableRefund}
-            isLoading={isLoading}
+            isLoading={isRebooking}
             error={error}
             onRebook={handleRebook}
             onRefund={openRefundRequest}

@@ -5,17 +5,15 @@ import {
   EMPTY_BANK_ACCOUNT,
 } from '../../Components/Bookings/BankAccountFields';
 import {RefundCard} from '../../Components/Bookings/RefundCard';
+import {SubmitFooter} from '../../Components/Checkout/SubmitFooter';
 import {AppText} from '../../Components/Common/AppText';
 import {Banner} from '../../Components/Common/Banner';
-import {Button} from '../../Components/Common/Button';
 import {Card, SectionedCard} from '../../Components/Common/Card';
-import {ErrorBanner} from '../../Components/Common/ErrorBanner';
 import {ListRow} from '../../Components/Common/ListRow';
-import {OfflineReason} from '../../Components/Common/OfflineReason';
 import {Screen} from '../../Components/Common/Screen';
 import {ScrollContent} from '../../Components/Common/ScrollContent';
 import {DiscardGuard} from '../../Components/Forms/DiscardGuard';
-import {useIsOffline} from '../../Hooks/useIsOffline';
+import {useExclusiveAction} from '../../Hooks/useExclusiveAction';
 import {useReturnOnSuccess} from '../../Hooks/useReturnOnSuccess';
 import {useRequestRefundMutation} from '../../Services/Api/refundsApi';
 import {formatRupiah} from '../../Services/currency';
@@ -24,18 +22,18 @@ import {isBankRefund, isRebookableRefund} from '../../Services/refunds';
 /** Claims a refund, to a bank account or back to the card. Route params: `{refund}`. */
 export function RefundRequestScreen({navigation, route}) {
   const {t} = useTranslation();
-  const isOffline = useIsOffline();
   const {refund} = route.params;
   const form = useForm({mode: 'onTouched', defaultValues: EMPTY_BANK_ACCOUNT});
-  const {isDirty, isSubmitting} = form.formState;
   const [requestRefund, {isSuccess, error}] = useRequestRefundMutation();
   useReturnOnSuccess(isSuccess, t('refund.requested'));
 
-  const submitRequest = form.handleSubmit(bankAccount =>
-    requestRefund({
-      refundId: refund.id,
-      bankAccount: isBankRefund(refund) ? bankAccount : undefined,
-    }),
+  const [submitRequest, isSubmitting] = useExclusiveAction(
+    form.handleSubmit(bankAccount =>
+      requestRefund({
+        refundId: refund.id,
+        bankAccount: isBankRefund(refund) ? bankAccount : undefined,
+      }),
+    ),
   );
 
   return (
@@ -43,16 +41,13 @@ export function RefundRequestScreen({navigation, route}) {
       title={t('refund.claim')}
       onBack={navigation.goBack}
       footer={
-        <>
-          <ErrorBanner error={error} onRetry={submitRequest} />
-          <OfflineReason />
-          <Button
-            title={t('refund.submit', {amount: formatRupiah(refund.amountIdr)})}
-            isLoading={isSubmitting}
-            isDisabled={isOffline}
-            onPress={submitRequest}
-          />
-        </>
+        <SubmitFooter
+          title={t('refund.submit', {amount: formatRupiah(refund.amountIdr)})}
+          error={error}
+          isLoading={isSubmitting}
+          onSubmit={submitRequest}
+          onSignIn={() => navigation.navigate('SignIn')}
+        />
       }>
       <ScrollContent>
         <RefundCard refund={refund} />
@@ -80,7 +75,7 @@ export function RefundRequestScreen({navigation, route}) {
           </SectionedCard>
         )}
       </ScrollContent>
-      <DiscardGuard isDirty={isDirty} />
+      <DiscardGuard isDirty={form.formState.isDirty} />
     </Screen>
   );
 }
