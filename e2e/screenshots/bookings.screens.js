@@ -238,4 +238,13 @@ test('rebooking and refund', async ({
   await captureBooking('refund-completed', 'BookingDetail', ferry);
   await app.openScreen('RefundRequest', {refund: {...refund, method: 'card'}});
   await captureScreen('refund-request-card');
+  await app.openScreen('RefundRequest', {
+    refund: {
+      ...refund,
+      method: 'card',
+      status: 'requested',
+      isProviderRefused: true,
+    },
+  });
+  await captureScreen('refund-request-card-refused');
 });
