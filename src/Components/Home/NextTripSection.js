@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useIsNarrowLayout} from '../../Hooks/useIsNarrowLayout';
 import {getBookingAction} from '../../Services/bookingActions';
 import {formatRelativeDate} from '../../Services/dateTime';
 import {isDisrupted} from '../../Services/departures';
@@ -24,11 +25,15 @@ const hasCrossingTime = ({type, status, trip}) =>
 
 function NextTripCard({booking, now, onOpenBooking}) {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const {trip} = booking;
   const action = getBookingAction(booking);
   const heading = trip.isDepartureTimeUnknown
     ? t('trip.timeUnknown')
-    : joinDetails(t('home.nextTrip'), formatRelativeDate(booking.startAt, now));
+    : joinDetails(
+        !isNarrow && t('home.nextTrip'),
+        formatRelativeDate(booking.startAt, now),
+      );
 
   return (
     <SectionedCard onPress={() => onOpenBooking(action.routeName, booking.id)}>
@@ -42,13 +47,11 @@ function NextTripCard({booking, now, onOpenBooking}) {
           <IconText icon="information-outline" text={formatDisruption(trip)} />
         )}
       </CardSection>
-      <Row style={styles.footer}>
-        <Column isFlexible>
-          <AppText variant="caption" color="textSecondary">
-            {joinDetails(trip.vesselOrFlightNo, formatPartySize(booking))}
-          </AppText>
-        </Column>
-        <Row gap="xs">
+      <Row isWrapping style={styles.footer}>
+        <AppText variant="caption" color="textSecondary">
+          {joinDetails(trip.vesselOrFlightNo, formatPartySize(booking))}
+        </AppText>
+        <Row gap="xs" style={styles.action}>
           <AppText variant="bodyStrong" color="primary">
             {action.title}
           </AppText>
@@ -129,4 +132,5 @@ export function NextTripSection({
 
 const styles = StyleSheet.create({
   footer: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+  action: {marginLeft: 'auto'},
 });

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useIsNarrowLayout} from '../../Hooks/useIsNarrowLayout';
 import {getWibDate} from '../../Services/dateTime';
 import {getDayRange, getSeaState} from '../../Services/seaForecast';
 import {joinDetails} from '../../Services/text';
@@ -19,6 +20,7 @@ const SOURCE_NAME = 'BMKG';
 /** Today's waves and weather. Anything but a calm, complete and fresh forecast becomes a banner. */
 export function WeatherStrip({forecast, onPress}) {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   if (!forecast.data) {
     return forecast.error ? (
       <SectionError
@@ -48,7 +50,7 @@ export function WeatherStrip({forecast, onPress}) {
     <Card onPress={onPress} style={styles.strip}>
       <WeatherIcon weatherCode={summary.weatherCode} size={32} color="accent" />
       <Column isFlexible>
-        <AppText variant="bodyStrong">
+        <AppText variant={isNarrow ? 'captionStrong' : 'bodyStrong'}>
           {t('weather.waves', {
             range: formatWaveRange(summary),
             scope: t('weather.scopes.today'),
