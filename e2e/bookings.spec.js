@@ -74,3 +74,21 @@ test('warns of the waves during the crossing, not of higher ones later that day'
 
   await expect(app.getText(/^Waves up to 2\.8\sm/)).toBeVisible();
 });
+
+test('reaches Checkout for the return trip without retyping the passengers', async ({
+  app,
+}) => {
+  const {traveller, booking} = await createConfirmedBooking({pax: 2});
+  await insertDeparture({
+    direction: 'to_mainland',
+    departAt: '2027-01-13T03:00:00.000Z',
+  });
+  await app.launchApp({user: traveller});
+  await app.openScreen('BookingDetail', {bookingId: booking.id});
+
+  await app.getButton(/^Book the return trip/).click();
+  await app.getButton('Book Executive 10:00').click();
+
+  await expect(app.getText('Siti Rahmawati, Muhammad Ridwan')).toBeVisible();
+  await expect(app.getButton('Pay Rp305,000')).toBeEnabled();
+});
