@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildProfile} from './builders';
+import {pressButton} from './interactions';
 import {renderApp, user} from './renderApp';
 
 /** Starts the app as an operator, on one screen. */
@@ -9,9 +10,6 @@ export const renderPortScreen = (name, params, adapters) =>
     profile: buildProfile({role: 'operator'}),
     adapters,
   });
-
-export const pressButton = async name =>
-  user.press(await screen.findByRole('button', {name}));
 
 /** Sets the TimeField with this `label` to a whole `hour`, given as `09`. */
 export async function pickHour(label, hour) {

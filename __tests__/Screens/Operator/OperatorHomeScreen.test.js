@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {pressButton, renderPortScreen} from '../../support/portActions';
+import {pressButton} from '../../support/interactions';
+import {renderPortScreen} from '../../support/portActions';
 import {api, getCurrentRoute} from '../../support/renderApp';
 import {buildVoyage} from '../../support/voyageBuilders';
 

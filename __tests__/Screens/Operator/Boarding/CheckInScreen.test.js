@@ -2,7 +2,8 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AppState, Vibration} from 'react-native';
 import {navigationRef} from '../../../../src/Navigators/navigationRef';
 import {createFakeAdapters} from '../../../support/fakeAdapters';
-import {pressButton, renderPortScreen} from '../../../support/portActions';
+import {pressButton} from '../../../support/interactions';
+import {renderPortScreen} from '../../../support/portActions';
 import {advanceTime, api, getRequests, user} from '../../../support/renderApp';
 import {buildScannedTicket} from '../../../support/voyageBuilders';
 

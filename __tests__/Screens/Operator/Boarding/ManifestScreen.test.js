@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
-import {pressButton, renderPortScreen} from '../../../support/portActions';
+import {pressButton} from '../../../support/interactions';
+import {renderPortScreen} from '../../../support/portActions';
 import {api, getRequests, user} from '../../../support/renderApp';
 import {
   buildManifestEntry,

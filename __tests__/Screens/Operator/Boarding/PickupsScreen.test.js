@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {buildBooking, buildPage} from '../../../support/builders';
-import {pressButton, renderPortScreen} from '../../../support/portActions';
+import {pressButton} from '../../../support/interactions';
+import {renderPortScreen} from '../../../support/portActions';
 import {api} from '../../../support/renderApp';
 
 function renderShuttleBooking(overrides) {

@@ -1,9 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {
-  pickHour,
-  pressButton,
-  renderPortScreen,
-} from '../../../support/portActions';
+import {pressButton} from '../../../support/interactions';
+import {pickHour, renderPortScreen} from '../../../support/portActions';
 import {api, getRequests, user} from '../../../support/renderApp';
 import {buildVoyage} from '../../../support/voyageBuilders';
 

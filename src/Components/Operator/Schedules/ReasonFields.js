@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {buildTextRules} from '../../../Services/listingValidation';
 import {Card} from '../../Common/Card';
 import {FormField} from '../../Forms/FormField';
 import {SelectField} from '../../Forms/PickerField';
@@ -26,12 +27,7 @@ export function ReasonFields({control}) {
         name="statusNote"
         label={t('schedules.note')}
         hint={t('schedules.noteHint', {max: MAX_NOTE_LENGTH})}
-        rules={{
-          maxLength: {
-            value: MAX_NOTE_LENGTH,
-            message: t('validation.maxLength', {max: MAX_NOTE_LENGTH}),
-          },
-        }}
+        rules={buildTextRules(MAX_NOTE_LENGTH)}
         multiline
       />
     </Card>

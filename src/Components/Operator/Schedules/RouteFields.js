@@ -1,5 +1,6 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {buildRequiredTextRules} from '../../../Services/listingValidation';
 import {DEFAULT_TERMINALS} from '../../../Services/voyageForm';
 import {AppText} from '../../Common/AppText';
 import {Card} from '../../Common/Card';
@@ -18,8 +19,7 @@ export function RouteFields({form: {control, setValue}, isNewVoyage}) {
   const mode = useWatch({control, name: 'mode'});
   const nameProps = {
     control,
-    rules: {validate: text => text.trim() !== '' || t('validation.required')},
-    maxLength: MAX_NAME_LENGTH,
+    rules: buildRequiredTextRules(MAX_NAME_LENGTH),
     autoCapitalize: 'words',
     autoCorrect: false,
     enterKeyHint: 'done',
