@@ -1,14 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {BookingFooter} from '../../Components/Bookings/BookingFooter';
-import {BookingTimeline} from '../../Components/Bookings/BookingTimeline';
+import {BookingHistory} from '../../Components/Bookings/BookingHistory';
 import {BookingTripCard} from '../../Components/Bookings/BookingTripCard';
 import {DisruptionBanner} from '../../Components/Bookings/DisruptionBanner';
-import {PaymentList} from '../../Components/Bookings/PaymentList';
 import {RefundSection} from '../../Components/Bookings/RefundSection';
 import {RelatedTrips} from '../../Components/Bookings/RelatedTrips';
 import {SessionGate} from '../../Components/Bookings/SessionGate';
-import {PriceCard} from '../../Components/Cards/PriceCard';
-import {AppText} from '../../Components/Common/AppText';
 import {SectionedCard} from '../../Components/Common/Card';
 import {ResourceView} from '../../Components/Common/ResourceView';
 import {Screen} from '../../Components/Common/Screen';
@@ -52,15 +49,7 @@ export function BookingDetailScreen({navigation, route}) {
         booking={booking}
         onClaim={refund => navigateSignedIn('RefundRequest', {refund})}
       />
-      <AppText role="heading" variant="heading">
-        {t('bookings.sections.payment')}
-      </AppText>
-      <PriceCard booking={booking} />
-      <PaymentList payments={booking.payments} />
-      <AppText role="heading" variant="heading">
-        {t('bookings.sections.timeline')}
-      </AppText>
-      <BookingTimeline booking={booking} />
+      <BookingHistory booking={booking} />
       <SectionedCard>
         <SupportRow
           title={t(
