@@ -12,6 +12,7 @@ import {
   postOwnCancellation,
   postVoyageCancellation,
   postVoyageDelay,
+  requestAs,
 } from '../support/requests.js';
 import {
   createBookingUnderReview,
@@ -25,6 +26,23 @@ import {setUpTestServer} from '../support/testServer.js';
 setUpTestServer();
 
 describe('a card capture at minute 31', () => {
+  it('is refunded when the profile was deleted', async () => {
+    const {traveller, operator, booking, payment} =
+      await createPendingPayment('card');
+    await runExpiryAfter(31, 'minutes');
+    await requestAs(traveller).post('/me/deletion');
+
+    await reportCharge(payment, 'paid');
+
+    const {body} = await requestAs(operator).get(
+      `/operator/bookings/${booking.id}`,
+    );
+    expect(body).toMatchObject({
+      status: 'expired',
+      refunds: [{reason: 'late_payment'}],
+    });
+  });
+
   it.each([
     ['departure', insertDeparture],
     ['tour', insertTour],

@@ -3,6 +3,7 @@ import {updateServiceDates} from '../bookings/bookingRepository.js';
 import {isUnpaid} from '../bookings/bookingStatus.js';
 import {transitionBookings} from '../bookings/bookingTransition.js';
 import {notifyTravellers} from '../notifications/notificationService.js';
+import {isProfileDeleted} from '../profiles/profileRepository.js';
 import {createAnnouncedRefund} from '../refunds/refundService.js';
 import {issueTicket} from '../tickets/ticketService.js';
 import {countTourSeatsLeft} from '../tours/tourService.js';
@@ -25,7 +26,11 @@ function isTripStillToRun({booking, departure}, now) {
     : booking.serviceDate >= getWibDate(now);
 }
 
-async function hasSeatsLeft(transaction, {booking, departure, tour}) {
+async function canReinstate(transaction, {booking, departure, tour}) {
+  // A deleted profile's expired booking may have no passengers left.
+  if (await isProfileDeleted(transaction.db, booking.profileId)) {
+    return false;
+  }
   if (booking.type === 'shuttle') {
     return true;
   }
@@ -62,7 +67,7 @@ async function findRefundReason(transaction, locked, {method, receivedIdr}) {
   ) {
     return 'late_payment';
   }
-  return isUnpaid(booking.status) || (await hasSeatsLeft(transaction, locked))
+  return isUnpaid(booking.status) || (await canReinstate(transaction, locked))
     ? null
     : 'late_payment';
 }

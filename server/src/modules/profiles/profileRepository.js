@@ -54,3 +54,11 @@ export function updateProfilePhotoKey(db, profileId, photoKey) {
     sql`UPDATE profiles SET photo_key = ${photoKey} WHERE id = ${profileId} RETURNING *`,
   );
 }
+
+export async function isProfileDeleted(db, profileId) {
+  const {deletionRequestedAt} = await queryRow(
+    db,
+    sql`SELECT deletion_requested_at FROM profiles WHERE id = ${profileId}`,
+  );
+  return deletionRequestedAt !== null;
+}
