@@ -1,6 +1,7 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {i18n, selectDeviceLanguage} from '../Localization/i18n';
 import {baseApi} from '../Services/Api/baseApi';
+import {checkoutSlice} from './checkoutSlice';
 import {configSlice} from './configSlice';
 import {createListeners} from './listeners';
 import {networkSlice} from './networkSlice';
@@ -12,6 +13,7 @@ import {selectLanguage, settingsSlice} from './settingsSlice';
 
 const rootReducer = combineSlices(
   baseApi,
+  checkoutSlice,
   configSlice,
   networkSlice,
   notificationsSlice,

@@ -146,6 +146,25 @@ describe('CheckoutScreen', () => {
     expect(second.body).toEqual(first.body);
   });
 
+  it('repeats the Idempotency-Key when Checkout is reopened after a failure', async () => {
+    api
+      .onPost('/bookings')
+      .reply(503, {code: 'service_unavailable', params: {}});
+    await renderCheckout();
+    await pressButton(/^Pay Rp/);
+    await pressButton('Back');
+    await act(async () =>
+      navigationRef.navigate('Checkout', {draft: ferryDraft}),
+    );
+
+    await pressButton(/^Pay Rp/);
+
+    const [first, second] = getRequests('post', '/bookings');
+    expect(second.headers['Idempotency-Key']).toBe(
+      first.headers['Idempotency-Key'],
+    );
+  });
+
   it('shows and sends the new total after price_changed', async () => {
     stubConflict('price_changed', {totalIdr: 170_000, feeIdr: 5_000});
     await renderCheckout();
