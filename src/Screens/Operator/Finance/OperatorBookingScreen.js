@@ -1,11 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {BookingTimeline} from '../../../Components/Bookings/BookingTimeline';
+import {BookingHistory} from '../../../Components/Bookings/BookingHistory';
 import {BookingTripCard} from '../../../Components/Bookings/BookingTripCard';
 import {DisruptionBanner} from '../../../Components/Bookings/DisruptionBanner';
-import {PaymentList} from '../../../Components/Bookings/PaymentList';
 import {RefundSection} from '../../../Components/Bookings/RefundSection';
-import {PriceCard} from '../../../Components/Cards/PriceCard';
-import {AppText} from '../../../Components/Common/AppText';
 import {ResourceView} from '../../../Components/Common/ResourceView';
 import {Screen} from '../../../Components/Common/Screen';
 import {BookingActions} from '../../../Components/Operator/Finance/Bookings/BookingActions';
@@ -32,15 +29,7 @@ export function OperatorBookingScreen({navigation, route}) {
         booking={booking}
         onClaim={refund => navigation.navigate('RefundRequest', {refund})}
       />
-      <AppText role="heading" variant="heading">
-        {t('bookings.sections.payment')}
-      </AppText>
-      <PriceCard booking={booking} />
-      <PaymentList payments={booking.payments} />
-      <AppText role="heading" variant="heading">
-        {t('bookings.sections.timeline')}
-      </AppText>
-      <BookingTimeline booking={booking} />
+      <BookingHistory booking={booking} />
     </>
   );
 
