@@ -27,16 +27,17 @@ test('tour listings', async ({app, t, captureScreen}) => {
   await app.getField(t('listings.fields.durationHours')).fill('0');
   await app.getButton(t('common.save')).click();
   await captureScreen('listings-tour-invalid');
+  await app.getField(t('listings.fields.durationHours')).fill('8');
   await app.getText(t('listings.hints.included')).scrollIntoViewIfNeeded();
   await captureScreen('listings-tour-itinerary');
 
   const image = await buildImage({color: '#D9A441'});
   await app.failRequests('/photos');
   await app.pickImage(t('imagePicker.photos'), image);
-  await app.getText(t('listings.photos.failed')).waitFor();
+  await app.getButton(t('common.retry')).waitFor();
   await app.stallRequests('/photos');
   await app.pickImage(t('imagePicker.photos'), image);
-  await app.getText(t('listings.photos.failed')).scrollIntoViewIfNeeded();
+  await app.getByRole('progressbar').scrollIntoViewIfNeeded();
   await captureScreen('listings-photo-uploads');
   await app.getButton(t('common.back')).click();
   await captureScreen('listings-discard');

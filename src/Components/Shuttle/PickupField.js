@@ -6,6 +6,7 @@ import {
   getWibDate,
 } from '../../Services/dateTime';
 import {getEarliestPickupTime, isPickupTooSoon} from '../../Services/shuttles';
+import {IconText} from '../Common/IconText';
 import {TimeField} from '../Forms/PickerField';
 import {DateStrip} from '../Sections/DateStrip';
 
@@ -33,6 +34,7 @@ export function PickupField({value, leadTime, error, onChange, ...props}) {
       value={value.timeOfDay || formatTime(earliestTime)}
       onChange={timeOfDay => onChange({...value, timeOfDay})}
       {...props}>
+      <IconText icon="information-outline" text={leadTimeMessage} />
       <DateStrip
         value={value.date}
         minDate={getWibDate(now)}

@@ -45,7 +45,9 @@ describe('ListingFormScreen', () => {
 
     await user.press(getButton('Save'));
 
-    expect(screen.getByText(/at least one language/)).toBeOnTheScreen();
+    expect(
+      screen.getByText('Fill this in for at least one language.'),
+    ).toBeOnTheScreen();
     expect(getRequests('put', '/tours/tour-1')).toEqual([]);
   });
 
@@ -69,7 +71,7 @@ describe('ListingFormScreen', () => {
     await user.press(getButton('Save'));
 
     expect(
-      await screen.findByText(/below the 6 already sold/),
+      await screen.findByText('Capacity cannot be below the 6 already sold.'),
     ).toBeOnTheScreen();
     expect(getField('Participants per day')).toHaveDisplayValue('4');
   });

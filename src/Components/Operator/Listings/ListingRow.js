@@ -31,7 +31,7 @@ export function ListingRow({listing, category, onPress}) {
           />
         )}
         <Column isFlexible style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
+          <AppText variant="bodyStrong" numberOfLines={3}>
             {title}
           </AppText>
           <AppText variant="caption" color="textSecondary">

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {isRetryable} from '../../../Services/errorMessage';
 import {radii, spacing} from '../../../Theme';
 import {AppText} from '../../Common/AppText';
 import {Button} from '../../Common/Button';
@@ -10,10 +11,18 @@ import {ProgressBar} from '../../Common/ProgressBar';
 import {RemoteImage} from '../../Common/RemoteImage';
 import {StatusChip} from '../../Common/StatusChip';
 
-function PhotoStatus({photo, number, onSetCover}) {
+function PhotoStatus({photo, number, onSetCover, onRetry}) {
   const {t} = useTranslation();
   if (photo.error) {
-    return (
+    return isRetryable(photo.error) ? (
+      <Button
+        isCompact
+        variant="dangerSecondary"
+        title={t('common.retry')}
+        onPress={onRetry}
+        style={styles.actionButton}
+      />
+    ) : (
       <AppText variant="captionStrong" color="danger">
         {t('listings.photos.failed')}
       </AppText>
@@ -48,7 +57,7 @@ function PhotoStatus({photo, number, onSetCover}) {
       title={t('listings.photos.setCover')}
       aria-label={t('listings.photos.setCoverLabel', {number})}
       onPress={onSetCover}
-      style={styles.coverButton}
+      style={styles.actionButton}
     />
   );
 }
@@ -61,7 +70,12 @@ export function PhotoRow({photo, number, onSetCover, onRetry, onRemove}) {
       <Row>
         <RemoteImage uri={photo.uri} style={styles.thumbnail} />
         <Column isFlexible style={styles.status}>
-          <PhotoStatus photo={photo} number={number} onSetCover={onSetCover} />
+          <PhotoStatus
+            photo={photo}
+            number={number}
+            onSetCover={onSetCover}
+            onRetry={onRetry}
+          />
         </Column>
         <IconButton
           variant="plain"
@@ -71,7 +85,7 @@ export function PhotoRow({photo, number, onSetCover, onRetry, onRemove}) {
           style={styles.removeButton}
         />
       </Row>
-      <ErrorBanner error={photo.error} onRetry={onRetry} />
+      <ErrorBanner error={photo.error} />
     </Column>
   );
 }
@@ -80,6 +94,6 @@ const styles = StyleSheet.create({
   thumbnail: {width: '28%', aspectRatio: 4 / 3, borderRadius: radii.input},
   status: {alignItems: 'flex-start'},
   progress: {alignSelf: 'stretch'},
-  coverButton: {maxWidth: '100%', paddingHorizontal: spacing.md},
+  actionButton: {maxWidth: '100%', paddingHorizontal: spacing.md},
   removeButton: {marginHorizontal: -spacing.sm},
 });

@@ -61,6 +61,10 @@ export function ListingFormScreen({navigation, route}) {
     setValue,
     formState: {errors, isDirty, isSubmitted},
   } = useForm({mode: 'onTouched', defaultValues});
+  // Focus scrolls a field into view but not the message under it, so the footer repeats it.
+  const firstFieldError = Object.keys(defaultValues)
+    .map(name => errors[name])
+    .find(Boolean);
 
   function showRefusal(refusal) {
     const field = findRefusedField(refusal, defaultValues);
@@ -96,9 +100,11 @@ export function ListingFormScreen({navigation, route}) {
       onBack={navigation.goBack}
       footer={
         <>
-          {isSubmitted && Object.keys(errors).length > 0 && (
+          {isSubmitted && firstFieldError && (
             <AppText variant="caption" color="danger" align="center">
-              {t('listings.validation.summary')}
+              {t('listings.validation.summary', {
+                reason: firstFieldError.message,
+              })}
             </AppText>
           )}
           {!gallery.isUploaded && (
