@@ -35,11 +35,12 @@ export function useReviewQueue(firstBookingId) {
     setPinnedReview(queuedReview);
   }
 
+  // A fast reply can arrive without a render in which `isFetching` is true, hence the length.
   useEffect(() => {
     if (needsNextPage && !isFetching && !error) {
       fetchNextPage();
     }
-  }, [error, fetchNextPage, isFetching, needsNextPage]);
+  }, [error, fetchNextPage, isFetching, loadedReviews.length, needsNextPage]);
 
   function showNext() {
     if (queuedReview) {

@@ -17,6 +17,7 @@ function isTripStillToRun({type, trip, serviceDate, startAt}, now) {
  */
 export const isConfirmable = (booking, now) =>
   CONFIRMABLE_STATUSES.includes(booking.status) &&
+  booking.trip.status !== 'cancelled' &&
   isTripStillToRun(booking, now);
 
 /**

@@ -9,9 +9,9 @@ import {Row} from './Layout';
 export function CopyRow({label, value, copiedText}) {
   const isNarrowLayout = useIsNarrowLayout();
   return (
-    <Row gap="sm" style={styles.row}>
+    <Row gap="sm" isSpread isWrapping style={styles.row}>
       <LabeledValue
-        isFlexible
+        style={styles.value}
         variant={isNarrowLayout ? 'subheading' : 'numericValue'}
         label={label}
         value={value}
@@ -23,4 +23,5 @@ export function CopyRow({label, value, copiedText}) {
 
 const styles = StyleSheet.create({
   row: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+  value: {flexShrink: 1},
 });

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {buildTextRules} from '../../../Services/listingValidation';
 import {Chip} from '../../Common/Chip';
 import {Row} from '../../Common/Layout';
 import {FormField} from '../../Forms/FormField';
@@ -37,10 +38,7 @@ export function ReasonField({control, suggestions}) {
       suggestions={suggestions}
       rules={{
         validate: reason => reason.trim() !== '' || t('errors.reason_required'),
-        maxLength: {
-          value: MAX_REASON_LENGTH,
-          message: t('validation.maxLength', {max: MAX_REASON_LENGTH}),
-        },
+        ...buildTextRules(MAX_REASON_LENGTH),
       }}
     />
   );

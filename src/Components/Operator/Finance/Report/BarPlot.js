@@ -29,7 +29,7 @@ export function BarPlot({values, axisMax, selectedIndex, onSelect}) {
       aria-hidden
       testID="bar-plot"
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => width > 0}
+      onStartShouldSetResponder={() => true}
       onResponderGrant={handleTouch}
       onResponderMove={handleTouch}
       style={styles.plot}>
