@@ -137,3 +137,22 @@ test('a long screenshot opens at the full width of the screen', async ({
     await app.getByRole('img', 'Transfer receipt').boundingBox(),
   ).toMatchObject({width: viewport.width, height: viewport.width * 10});
 });
+
+test('dragging the rejection sheet down asks before it discards the reason', async ({
+  app,
+  page,
+}) => {
+  const {operator} = await createBookingUnderReview();
+  await openPaymentReview(app, operator);
+  await app.getButton('Reject').click();
+  await app.getField(REASON_LABEL).fill('amount mismatch');
+  // A mouse drag that selects text cancels the gesture.
+  await page.addStyleTag({content: 'body {user-select: none}'});
+
+  await page
+    .getByTestId('DraggableIcon')
+    .dragTo(app.getButton('Reject receipt'), {force: true});
+  await app.getButton('Keep editing').click();
+
+  await expect(app.getField(REASON_LABEL)).toHaveValue('amount mismatch');
+});

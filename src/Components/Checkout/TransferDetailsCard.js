@@ -1,31 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {useIsNarrowLayout} from '../../Hooks/useIsNarrowLayout';
 import {formatRupiah} from '../../Services/currency';
 import {groupCharacters, normalizeIdentifier} from '../../Services/text';
-import {spacing} from '../../Theme';
 import {SectionedCard} from '../Common/Card';
-import {CopyButton} from '../Common/CopyButton';
-import {LabeledValue} from '../Common/LabeledValue';
-import {Row} from '../Common/Layout';
+import {CopyRow} from '../Common/CopyRow';
 import {ListRow} from '../Common/ListRow';
 
 const ACCOUNT_GROUP_SIZE = 4;
-
-function CopyRow({label, value, copiedText}) {
-  const isNarrowLayout = useIsNarrowLayout();
-  return (
-    <Row gap="sm" isSpread isWrapping style={styles.row}>
-      <LabeledValue
-        style={styles.value}
-        variant={isNarrowLayout ? 'subheading' : 'numericValue'}
-        label={label}
-        value={value}
-      />
-      <CopyButton label={label} text={copiedText} />
-    </Row>
-  );
-}
 
 /** Where to transfer, and how much. Numbers are copied as plain digits, which bank apps accept. */
 export function TransferDetailsCard({
@@ -59,8 +39,3 @@ export function TransferDetailsCard({
     </SectionedCard>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
-  value: {flexShrink: 1},
-});

@@ -1,3 +1,4 @@
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
@@ -11,11 +12,18 @@ import {Row} from '../Common/Layout';
 export function BottomSheet({title, footer, onClose, children}) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  // RBSheet's drag handler keeps the `onClose` of its first render.
+  const latestOnClose = useRef(onClose);
+
+  useEffect(() => {
+    latestOnClose.current = onClose;
+  });
+
   return (
     <RBSheet
       draggable
       closeDuration={0}
-      onClose={onClose}
+      onClose={() => latestOnClose.current()}
       customModalProps={{
         visible: true,
         animationType: 'fade',

@@ -1,12 +1,11 @@
 import {useState} from 'react';
 import {useFormState} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {useExclusiveAction} from '../../../Hooks/useExclusiveAction';
 import {useIsOffline} from '../../../Hooks/useIsOffline';
 import {Button} from '../../Common/Button';
-import {ConfirmDialog} from '../../Common/ConfirmDialog';
 import {ErrorBanner} from '../../Common/ErrorBanner';
 import {OfflineReason} from '../../Common/OfflineReason';
+import {DiscardDialog} from '../../Forms/DiscardDialog';
 import {BottomSheet} from '../../Sheets/BottomSheet';
 
 /**
@@ -23,7 +22,6 @@ export function FormSheet({
   onClose,
   children,
 }) {
-  const {t} = useTranslation();
   const isOffline = useIsOffline();
   const {isDirty} = useFormState({control: form.control});
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -61,11 +59,7 @@ export function FormSheet({
       }>
       {children}
       {isConfirmingDiscard && (
-        <ConfirmDialog
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmTitle={t('common.discard.confirm')}
-          cancelTitle={t('common.discard.cancel')}
+        <DiscardDialog
           onConfirm={onClose}
           onClose={() => setIsConfirmingDiscard(false)}
         />
