@@ -16,7 +16,7 @@ export function PriceFooter({itemLabel, subtotalIdr, isDisabled, onContinue}) {
   return (
     <>
       <OfflineReason />
-      <Row gap="lg">
+      <Row gap="lg" isWrapping>
         <LabeledValue
           variant="numericValue"
           label={t('trip.withFee', {item: itemLabel})}
