@@ -4,18 +4,7 @@ import {
 } from '../server/test/support/factories.js';
 import {fetchItems} from '../server/test/support/requests.js';
 import {expect, test} from './support/fixtures.js';
-
-async function fillRide(app, {date, hour, minute}) {
-  await app.getButton('Shuttle').click();
-  await app.getButton('Zone: Choose').click();
-  await app.getByRole('radio', /^Tambak/).click();
-  await app.getField('Drop-off address').fill('Jl. Raya Tambak 12');
-  await app.getButton('Pickup date and time: Choose').click();
-  await app.getByRole('radio', date).click();
-  await app.getByRole('radio', `Hour ${hour}`).click();
-  await app.getByRole('radio', `Minute ${minute}`).click();
-  await app.getButton('Done').click();
-}
+import {fillRide} from './support/shuttleSteps.js';
 
 test('acceptance 12: blocks a pickup 2 h from now and names the 3 h minimum', async ({
   app,

@@ -1,5 +1,3 @@
-import jsQR from 'jsqr';
-import {PNG} from 'pngjs';
 import {
   postVoyageDelay,
   readBody,
@@ -7,15 +5,7 @@ import {
 } from '../server/test/support/requests.js';
 import {createConfirmedBooking} from '../server/test/support/scenarios.js';
 import {expect, test} from './support/fixtures.js';
-
-const getQrCode = app => app.getByRole('img', 'Ticket QR code');
-
-async function decodeQrCode(app) {
-  const {data, width, height} = PNG.sync.read(
-    await getQrCode(app).screenshot(),
-  );
-  return jsQR(new Uint8ClampedArray(data), width, height);
-}
+import {decodeQrCode, getQrCode} from './support/qrCode.js';
 
 async function openBookingList(app) {
   await app.openTab('Bookings');
