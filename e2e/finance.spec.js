@@ -124,7 +124,7 @@ test('reports a cancelled booking as received and outstanding, not as refunded',
 
 test('exports a custom range from an empty database', async ({app, page}) => {
   await openFromOperatorHome(app, await insertOperator(), /^Sales report/);
-  await app.getButton('Choose dates').click();
+  await app.getByRole('radio', 'Other dates').click();
   await pickDate({app}, 'From', '2 Jan 2027');
 
   const download = page.waitForEvent('download');

@@ -93,6 +93,7 @@ test('repeated taps on Approve leave the next receipt under review', async ({
   });
   const nextScenario = await createBookingUnderReview({operator});
   await openPaymentReview(app, operator);
+  await expect(app.getButton('Approve')).toBeEnabled();
   const {x, y, width, height} = await app.getButton('Approve').boundingBox();
 
   await page.mouse.click(x + width / 2, y + height / 2, {

@@ -1,6 +1,8 @@
 import {buildPayment} from './builders';
 import {renderPortScreen} from './portActions';
-import {api} from './renderApp';
+import {advanceTime, api} from './renderApp';
+
+const INPUT_LOCK_MS = 600;
 
 /** Serves `reviews` as the queue, in pages of `pageSize`. */
 export function stubReviewQueue(reviews, pageSize = 20) {
@@ -19,8 +21,10 @@ export function stubReviewQueue(reviews, pageSize = 20) {
 }
 
 /** Opens PaymentReview on `reviews`. The server accepts a decision on `payment-1`. */
-export function renderPaymentReview(reviews, {bookingId, pageSize} = {}) {
+export async function renderPaymentReview(reviews, {bookingId, pageSize} = {}) {
   stubReviewQueue(reviews, pageSize);
   api.onPost('/payments/payment-1/review').reply(200, buildPayment());
-  return renderPortScreen('PaymentReview', {bookingId});
+  const adapters = await renderPortScreen('PaymentReview', {bookingId});
+  await advanceTime(INPUT_LOCK_MS);
+  return adapters;
 }

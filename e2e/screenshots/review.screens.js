@@ -43,6 +43,7 @@ test('review: decisions', async ({app, browser, captureScreen, t}) => {
   await createBookingUnderReview();
   await app.launchApp({user: operator});
   await app.openScreen('PaymentReview');
+  await expect(app.getButton(t('review.approve'))).toBeEnabled();
   await captureScreen('review');
 
   await app.getButton(t('review.overpayment.action')).click();

@@ -42,6 +42,15 @@ describe('PaymentReviewScreen decisions', () => {
     expect(screen.queryByRole('button', {name: 'Approve'})).toBeNull();
   });
 
+  it('disables Approve just after the next receipt appears', async () => {
+    await renderTwoReceipts();
+    await pressButton('Approve');
+
+    await pressButton('Next receipt');
+
+    expect(screen.getByRole('button', {name: 'Approve'})).toBeDisabled();
+  });
+
   it('moves past an approved receipt when the refresh fails', async () => {
     await renderTwoReceipts();
     api.onGet('/operator/receipts').reply(500, {code: 'internal_error'});

@@ -23,7 +23,7 @@ describe('SalesReportScreen', () => {
 
   it('starts a custom range from the dates on screen', async () => {
     await renderReport();
-    await pressButton('Choose dates');
+    await user.press(screen.getByRole('radio', {name: 'Other dates'}));
 
     await pressButton(/^To:/);
     await user.press(screen.getByLabelText('Thu 7 Jan 2027'));

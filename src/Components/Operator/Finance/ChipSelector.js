@@ -1,9 +1,10 @@
-import {Chip, ScrollRow} from '../../Common/Chip';
+import {Chip} from '../../Common/Chip';
+import {Row} from '../../Common/Layout';
 
-/** Like SegmentedControl, for `options` that are too many or too long to fit: the row scrolls. */
+/** Like SegmentedControl, for `options` that are too many or too long to fit: the chips wrap. */
 export function ChipSelector({options, value, onChange}) {
   return (
-    <ScrollRow role="radiogroup">
+    <Row isWrapping gap="sm" role="radiogroup">
       {options.map(option => (
         <Chip
           key={option.value}
@@ -12,6 +13,6 @@ export function ChipSelector({options, value, onChange}) {
           onPress={() => onChange(option.value)}
         />
       ))}
-    </ScrollRow>
+    </Row>
   );
 }

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {buildTextRules} from '../../../Services/listingValidation';
-import {Chip} from '../../Common/Chip';
-import {Row} from '../../Common/Layout';
 import {FormField} from '../../Forms/FormField';
 import {TextField} from '../../Forms/TextField';
+import {ChipSelector} from './ChipSelector';
 
 const MAX_REASON_LENGTH = 200;
 
@@ -11,16 +10,11 @@ function ReasonInput({suggestions, ...fieldProps}) {
   const {value, onChange} = fieldProps;
   return (
     <>
-      <Row isWrapping gap="sm" role="radiogroup">
-        {suggestions.map(suggestion => (
-          <Chip
-            key={suggestion}
-            label={suggestion}
-            isSelected={suggestion === value}
-            onPress={() => onChange(suggestion)}
-          />
-        ))}
-      </Row>
+      <ChipSelector
+        options={suggestions.map(text => ({value: text, label: text}))}
+        value={value}
+        onChange={onChange}
+      />
       <TextField multiline {...fieldProps} />
     </>
   );

@@ -15,9 +15,13 @@ import {ReviewResult} from '../../../Components/Operator/Finance/Review/ReviewRe
 import {ReviewSkeleton} from '../../../Components/Operator/Finance/Review/ReviewSkeleton';
 import {ReviewSummary} from '../../../Components/Operator/Finance/Review/ReviewSummary';
 import {ReviewWarnings} from '../../../Components/Operator/Finance/Review/ReviewWarnings';
+import {useDebouncedValue} from '../../../Hooks/useDebouncedValue';
 import {useReviewQueue} from '../../../Hooks/useReviewQueue';
 import {useReviewReceiptMutation} from '../../../Services/Api/reviewsApi';
 import {spacing} from '../../../Theme';
+
+// Longer than a double tap. On a small screen, Approve appears where Next receipt was.
+const INPUT_LOCK_MS = 600;
 
 /** Approves or rejects transfer receipts, one at a time. Route params: `{bookingId?}`, to show first. */
 export function PaymentReviewScreen({navigation, route}) {
@@ -26,6 +30,7 @@ export function PaymentReviewScreen({navigation, route}) {
   const {resource, review, position, totalCount, isReviewed} = queue;
   const [reviewReceipt, submission] = useReviewReceiptMutation();
   const awaitsDecision = Boolean(review) && !isReviewed;
+  const isLocked = useDebouncedValue(review?.id, INPUT_LOCK_MS) !== review?.id;
 
   async function submitDecision(decision) {
     const {data, error} = await reviewReceipt({
@@ -97,7 +102,7 @@ export function PaymentReviewScreen({navigation, route}) {
 
   return (
     <Screen
-      title={t('operator.review.title')}
+      title={t('review.title')}
       subtitle={
         position > 0
           ? t('review.position', {position, totalCount})
@@ -120,14 +125,16 @@ export function PaymentReviewScreen({navigation, route}) {
           <ReviewActions
             key={review.id}
             review={review}
+            isLocked={isLocked}
             error={submission.error}
             onSubmit={submitDecision}
             onClearError={submission.reset}
           />
         )
       }>
+      {/* A new key scrolls to the top, where a change of receipt or status shows. */}
       <ScrollContent
-        key={review?.id}
+        key={`${review?.id}/${isReviewed}`}
         onRefresh={resource.refetch}
         contentStyle={awaitsDecision && styles.aboveFooter}>
         {renderContent()}

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '../../../Components/Common/IconButton';
 import {ResourceView} from '../../../Components/Common/ResourceView';
 import {Screen} from '../../../Components/Common/Screen';
 import {StateMessage} from '../../../Components/Common/StateMessage';
@@ -52,16 +51,9 @@ export function SalesReportScreen({navigation}) {
 
   return (
     <Screen
-      title={t('operator.sales.title')}
+      title={t('finance.report.title')}
       subtitle={joinDetails(formatDateRange(range), t('common.wib'))}
       onBack={navigation.goBack}
-      actions={
-        <IconButton
-          icon="calendar-range"
-          label={t('finance.report.chooseDates')}
-          onPress={() => handlePresetChange('custom')}
-        />
-      }
       footer={<SalesExportButton range={range} />}>
       <ResourceView
         resource={resource}

@@ -29,9 +29,7 @@ export function CancellationSheet({booking, onClose}) {
   return (
     <FormSheet
       form={form}
-      title={t('finance.cancellation.title', {
-        reference: booking.bookingReference,
-      })}
+      title={t('bookings.cancel.title')}
       submitTitle={t('bookings.cancel.confirm')}
       submitVariant="danger"
       error={error}

@@ -17,7 +17,7 @@ export function AmountRow({icon, tone, label, amountIdr, totalIdr}) {
       style={styles.row}>
       <IconTile icon={icon} tone={tone} />
       <Column isFlexible gap="xs">
-        <Row isSpread isWrapping>
+        <Row isSpread isWrapping gap="xs">
           <AppText>{label}</AppText>
           <AppText variant="bodyStrong">{amountText}</AppText>
         </Row>

@@ -68,7 +68,7 @@ export function ReceiptPreview({review}) {
 const styles = StyleSheet.create({
   panel: {
     flexGrow: 1,
-    minHeight: 220,
+    minHeight: 180,
     padding: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.mediaBackground,

@@ -25,15 +25,6 @@ export function RejectionSheet({review: {booking}, onSubmit, ...sheetProps}) {
         onSubmit({decision: 'reject', reason, receivedIdr})
       }
       {...sheetProps}>
-      <ReasonField
-        control={form.control}
-        suggestions={COMMON_REASONS.map(name => t(`review.reasons.${name}`))}
-      />
-      <ReceivedAmountField
-        isOptional
-        control={form.control}
-        hint={t('review.rejection.amountHint')}
-      />
       <Banner
         tone="warning"
         icon="alert-outline"
@@ -44,6 +35,15 @@ export function RejectionSheet({review: {booking}, onSubmit, ...sheetProps}) {
           {reference: booking.bookingReference},
         )}
         message={formatRefundEffect(receivedIdr)}
+      />
+      <ReasonField
+        control={form.control}
+        suggestions={COMMON_REASONS.map(name => t(`review.reasons.${name}`))}
+      />
+      <ReceivedAmountField
+        isOptional
+        control={form.control}
+        hint={t('review.rejection.amountHint')}
       />
     </FormSheet>
   );

@@ -12,7 +12,13 @@ import {OverpaymentSheet} from './OverpaymentSheet';
 import {RejectionSheet} from './RejectionSheet';
 
 /** The decisions on one receipt. `onSubmit` takes `{decision, reason?, receivedIdr?}` and returns a promise. */
-export function ReviewActions({review, error, onSubmit, onClearError}) {
+export function ReviewActions({
+  review,
+  isLocked,
+  error,
+  onSubmit,
+  onClearError,
+}) {
   const {t} = useTranslation();
   const isOffline = useIsOffline();
   const [sheetName, setSheetName] = useState(null);
@@ -50,7 +56,7 @@ export function ReviewActions({review, error, onSubmit, onClearError}) {
             icon="check"
             title={t('review.approve')}
             isLoading={isApproving}
-            isDisabled={isOffline}
+            isDisabled={isOffline || isLocked}
             onPress={approveReceipt}
             style={styles.decision}
           />
