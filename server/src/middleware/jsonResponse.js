@@ -1,9 +1,14 @@
-import {gzipSync} from 'node:zlib';
+import {constants, gzipSync} from 'node:zlib';
 
 const MIN_COMPRESSED_LENGTH = 1024;
 const MAX_SYNCHRONOUS_LENGTH = 8 * 1024;
 // A small window and hash table, so that each call allocates less than the default 256 KB.
-const GZIP_OPTIONS = {windowBits: 12, memLevel: 4, chunkSize: 1024};
+const GZIP_OPTIONS = {
+  level: constants.Z_BEST_SPEED,
+  windowBits: 12,
+  memLevel: 4,
+  chunkSize: 1024,
+};
 
 /**
  * Replaces Express's `res.json`. It compresses a small body in one synchronous call, because the
