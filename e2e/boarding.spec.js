@@ -2,7 +2,7 @@ import {insertDeparture} from '../server/test/support/factories.js';
 import {fetchBooking} from '../server/test/support/requests.js';
 import {createConfirmedBooking} from '../server/test/support/scenarios.js';
 import {expect, test} from './support/fixtures.js';
-import {setCodeInView, TODAY_DEPART_AT} from './support/portActions.js';
+import {setCodeInView, TODAY_DEPART_AT} from './support/operatorSteps.js';
 
 async function createBookingForToday() {
   return createConfirmedBooking({

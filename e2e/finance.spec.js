@@ -14,7 +14,7 @@ import {
   runExpiryAfter,
 } from '../server/test/support/scenarios.js';
 import {expect, test} from './support/fixtures.js';
-import {pickDate} from './support/portActions.js';
+import {pickDate} from './support/operatorSteps.js';
 
 async function openFromOperatorHome(app, operator, rowName) {
   await app.launchApp({user: operator});

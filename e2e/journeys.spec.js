@@ -16,7 +16,7 @@ import {
   submitPassengers,
 } from './support/checkoutSteps.js';
 import {expect, getLatestSmsCode, test} from './support/fixtures.js';
-import {setCodeInView, TODAY_DEPART_AT} from './support/portActions.js';
+import {setCodeInView, TODAY_DEPART_AT} from './support/operatorSteps.js';
 import {decodeQrCode, getQrCode} from './support/qrCode.js';
 import {fillRide} from './support/shuttleSteps.js';
 

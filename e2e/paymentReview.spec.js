@@ -2,7 +2,7 @@ import {buildImage, insertDeparture} from '../server/test/support/factories.js';
 import {fetchBooking} from '../server/test/support/requests.js';
 import {createBookingUnderReview} from '../server/test/support/scenarios.js';
 import {expect, test} from './support/fixtures.js';
-import {TODAY_DEPART_AT} from './support/portActions.js';
+import {TODAY_DEPART_AT} from './support/operatorSteps.js';
 
 const REASON_LABEL = 'Reason, shown to the traveller';
 

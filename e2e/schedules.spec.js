@@ -10,7 +10,7 @@ import {
 import {createConfirmedBooking} from '../server/test/support/scenarios.js';
 import {AppDriver} from './support/AppDriver.js';
 import {expect, test} from './support/fixtures.js';
-import {pickDate, pickTime} from './support/portActions.js';
+import {pickDate, pickTime} from './support/operatorSteps.js';
 
 test('a guest finds a recurring overnight sailing that an operator created', async ({
   app,

@@ -1,7 +1,7 @@
 import {i18n} from '../../src/Localization/i18n';
+import {buildCountRules} from '../../src/Services/fieldValidation';
 import {
   buildCoordinateRules,
-  buildCountRules,
   buildLineRules,
 } from '../../src/Services/listingValidation';
 

@@ -13,10 +13,8 @@ export const buildNotification = overrides => ({
 });
 
 export function stubInbox(notifications) {
-  api
-    .onGet('/notifications')
-    .reply(200, {
-      ...buildPage(notifications),
-      unreadCount: notifications.filter(({readAt}) => !readAt).length,
-    });
+  api.onGet('/notifications').reply(200, {
+    ...buildPage(notifications),
+    unreadCount: notifications.filter(({readAt}) => !readAt).length,
+  });
 }

@@ -1,5 +1,5 @@
 import {buildPayment} from './builders';
-import {renderPortScreen} from './portActions';
+import {renderOperatorScreen} from './operatorActions';
 import {advanceTime, api} from './renderApp';
 
 const INPUT_LOCK_MS = 600;
@@ -24,7 +24,7 @@ export function stubReviewQueue(reviews, pageSize = 20) {
 export async function renderPaymentReview(reviews, {bookingId, pageSize} = {}) {
   stubReviewQueue(reviews, pageSize);
   api.onPost('/payments/payment-1/review').reply(200, buildPayment());
-  const adapters = await renderPortScreen('PaymentReview', {bookingId});
+  const adapters = await renderOperatorScreen('PaymentReview', {bookingId});
   await advanceTime(INPUT_LOCK_MS);
   return adapters;
 }

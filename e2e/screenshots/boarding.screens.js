@@ -15,7 +15,7 @@ import {
   createConfirmedBooking,
   createRefundableBooking,
 } from '../../server/test/support/scenarios.js';
-import {setCodeInView, TODAY_DEPART_AT} from '../support/portActions.js';
+import {setCodeInView, TODAY_DEPART_AT} from '../support/operatorSteps.js';
 import {test} from './fixtures.js';
 
 const FAMILY_NAMES = [

@@ -8,8 +8,8 @@ import {
   postReview,
 } from '../../server/test/support/requests.js';
 import {createBookingUnderReview} from '../../server/test/support/scenarios.js';
-import {TODAY_DEPART_AT} from '../support/portActions.js';
 import {expect} from '../support/fixtures.js';
+import {TODAY_DEPART_AT} from '../support/operatorSteps.js';
 import {test} from './fixtures.js';
 
 const RECEIPT_ROWS = [

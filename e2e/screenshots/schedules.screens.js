@@ -5,7 +5,7 @@ import {
 } from '../../server/test/support/factories.js';
 import {postVoyageDelay} from '../../server/test/support/requests.js';
 import {createConfirmedBooking} from '../../server/test/support/scenarios.js';
-import {pickDate, pickTime} from '../support/portActions.js';
+import {pickDate, pickTime} from '../support/operatorSteps.js';
 import {test} from './fixtures.js';
 
 test('new schedule', async ({app, t, captureScreen, captureRequestStates}) => {

@@ -3,7 +3,7 @@ import {initReactI18next} from 'react-i18next';
 import en from './translations/en';
 import id from './translations/id';
 
-export const LANGUAGES = ['id', 'en'];
+const LANGUAGES = ['id', 'en'];
 
 export const i18n = i18next.createInstance();
 

@@ -1,13 +1,8 @@
 import {i18n} from '../Localization/i18n';
-import {formatDateTime} from './dateTime';
 import {groupCharacters, joinDetails} from './text';
 import {formatTripTime, formatTripTitle} from './tripText';
 
 /** @typedef {import('./Api/baseApi').Schemas['Booking']} Booking */
-
-/** `Sun 10 Jan · 09:00 WIB` */
-export const formatTimestamp = time =>
-  `${formatDateTime(time)} ${i18n.t('common.wib')}`;
 
 /** `7KQ4M 9XD2H` */
 export const formatTicketCode = code => groupCharacters(code, 5);

@@ -54,6 +54,9 @@ export const formatFullDate = value => formatInWib(value, 'ddd D MMM YYYY');
 export const formatDateTime = time =>
   `${formatShortDate(time)} · ${formatTime(time)}`;
 
+/** `Mon 11 Jan · 09:00 WIB` */
+export const formatTimestamp = time => `${formatDateTime(time)} WIB`;
+
 /** `Today`, `Tomorrow` or `Mon 11 Jan` */
 export function formatRelativeDate(value, now) {
   const dayOffset = getDayOffset(getWibDate(value), getWibDate(now));

@@ -1,31 +1,10 @@
 /** The react-hook-form `rules` of the listing forms. */
 import {i18n} from '../Localization/i18n';
 import {parseCoordinate} from './coordinates';
-import {formatInteger} from './currency';
+import {buildTextRules, isBlank} from './fieldValidation';
 import {LISTING_LIMITS, splitLines} from './listingForms';
 
 const MAX_DEGREES = {lat: 90, lng: 180};
-
-const isBlank = text => text.trim() === '';
-
-export const buildTextRules = maxLength => ({
-  maxLength: {
-    value: maxLength,
-    message: i18n.t('validation.maxLength', {max: formatInteger(maxLength)}),
-  },
-});
-
-export const buildRequiredTextRules = maxLength => ({
-  ...buildTextRules(maxLength),
-  validate: text => !isBlank(text) || i18n.t('validation.required'),
-});
-
-/** For a whole number from 1 to `max`. */
-export const buildCountRules = max => ({
-  validate: text =>
-    (/^\d+$/.test(text.trim()) && Number(text) >= 1 && Number(text) <= max) ||
-    i18n.t('validation.integer', {min: 1, max: formatInteger(max)}),
-});
 
 /** For a list that is typed as one item a line. */
 export const buildLineRules = () => ({

@@ -1,3 +1,4 @@
+import {isPaid} from './bookingStatus';
 import {isBefore} from './dateTime';
 
 /** @typedef {import('./Api/baseApi').Schemas['Booking']} Booking */
@@ -54,7 +55,7 @@ function getUnpaidState(booking, now) {
  */
 export function getPaymentState(booking, now) {
   const {status, statusReason, refunds} = booking;
-  if (status === 'confirmed' || status === 'used') {
+  if (isPaid(booking)) {
     return 'paid';
   }
   if (status === 'under_review') {

@@ -3,7 +3,7 @@
  * `type`, `trip`, `pax`, `startAt` and `shuttleDirection`, so they also take a checkout draft.
  */
 import {getLocalizedField, i18n} from '../Localization/i18n';
-import {formatDateTime, formatShortDate} from './dateTime';
+import {formatShortDate, formatTimestamp} from './dateTime';
 import {joinDetails} from './text';
 
 const ISLAND_NAME = 'Bawean';
@@ -44,9 +44,7 @@ export function formatTripTime({type, trip, startAt}) {
   if (trip.isDepartureTimeUnknown) {
     return i18n.t('trip.timeUnknown');
   }
-  return type === 'tour'
-    ? formatShortDate(startAt)
-    : `${formatDateTime(startAt)} WIB`;
+  return type === 'tour' ? formatShortDate(startAt) : formatTimestamp(startAt);
 }
 
 /** `2 passengers` or `2 participants` */

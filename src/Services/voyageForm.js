@@ -96,7 +96,7 @@ export const getDepartAt = ({departDate, departTime}) =>
 export const isOvernight = ({departTime, arriveTime}) =>
   arriveTime < departTime;
 
-export const getArriveAt = values =>
+const getArriveAt = values =>
   combineDateAndTime(
     addDays(values.departDate, isOvernight(values) ? 1 : 0),
     values.arriveTime,

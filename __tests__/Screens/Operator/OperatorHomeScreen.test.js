@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {pressButton} from '../../support/interactions';
-import {renderPortScreen} from '../../support/portActions';
+import {renderOperatorScreen} from '../../support/operatorActions';
 import {api, getCurrentRoute} from '../../support/renderApp';
 import {buildVoyage} from '../../support/voyageBuilders';
 
@@ -17,7 +17,7 @@ function renderSummary(overrides) {
     receivedTodayIdr: 0,
     ...overrides,
   });
-  return renderPortScreen('OperatorHome');
+  return renderOperatorScreen('OperatorHome');
 }
 
 describe('OperatorHomeScreen', () => {

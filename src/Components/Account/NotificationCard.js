@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {formatDateTime} from '../../Services/dateTime';
+import {formatTimestamp} from '../../Services/dateTime';
 import {AppText} from '../Common/AppText';
 import {Card} from '../Common/Card';
 import {IconTile} from '../Common/IconTile';
@@ -39,7 +39,7 @@ export function NotificationCard({
         <AppText>{body}</AppText>
         <Row isSpread isWrapping>
           <AppText variant="caption" color="textSecondary">
-            {formatDateTime(createdAt)} {t('common.wib')}
+            {formatTimestamp(createdAt)}
           </AppText>
           {isNew && <StatusChip tone="warning" label={t('inbox.new')} />}
         </Row>

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {formatTimestamp} from '../../Services/bookingText';
+import {formatTimestamp} from '../../Services/dateTime';
 import {BOOKING_STATUS_STYLES} from '../Cards/BookingStatusChip';
 import {Card} from '../Common/Card';
-import {Timeline} from './Timeline';
+import {Timeline} from '../Sections/Timeline';
 
 /** A card with every status change of a booking, oldest first, and the operator's notes. */
 export function BookingTimeline({booking}) {

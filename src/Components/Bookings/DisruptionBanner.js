@@ -1,9 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {isActive, isPaid} from '../../Services/bookingStatus';
-import {
-  describeCancellation,
-  formatTimestamp,
-} from '../../Services/bookingText';
+import {describeCancellation} from '../../Services/bookingText';
+import {formatTimestamp} from '../../Services/dateTime';
 import {formatDisruption} from '../../Services/tripText';
 import {BOOKING_STATUS_STYLES} from '../Cards/BookingStatusChip';
 import {DEPARTURE_STATUS_STYLES} from '../Cards/departureStatusStyles';

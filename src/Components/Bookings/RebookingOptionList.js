@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {useIsNarrowLayout} from '../../Hooks/useIsNarrowLayout';
 import {
   describeCancellation,
-  formatTimestamp,
   formatVesselAndClass,
 } from '../../Services/bookingText';
 import {formatRupiah} from '../../Services/currency';
+import {formatTimestamp} from '../../Services/dateTime';
 import {joinDetails} from '../../Services/text';
 import {formatRoute} from '../../Services/tripText';
 import {AppText} from '../Common/AppText';

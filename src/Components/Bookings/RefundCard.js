@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {formatTimestamp} from '../../Services/bookingText';
 import {formatRupiah} from '../../Services/currency';
+import {formatTimestamp} from '../../Services/dateTime';
 import {
   canClaimRefund,
   getRefundStage,
@@ -12,7 +12,7 @@ import {Button} from '../Common/Button';
 import {CardSection, SectionedCard} from '../Common/Card';
 import {Column, Row} from '../Common/Layout';
 import {StatusChip} from '../Common/StatusChip';
-import {Timeline} from './Timeline';
+import {Timeline} from '../Sections/Timeline';
 
 export const REFUND_STAGE_STYLES = {
   unclaimed: {icon: 'cash-refund', tone: 'warning'},

@@ -14,6 +14,7 @@ export function Banner({
   trailing,
   onPress,
   children,
+  style,
   ...props
 }) {
   const {foreground, background} = tones[tone];
@@ -21,7 +22,7 @@ export function Banner({
   return (
     <Container
       onPress={onPress}
-      style={[styles.banner, {backgroundColor: colors[background]}]}
+      style={[styles.banner, {backgroundColor: colors[background]}, style]}
       {...props}>
       <Icon name={icon} size={24} color={foreground} />
       <Column isFlexible>

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {isPaid} from '../../Services/bookingStatus';
-import {formatTimestamp, formatVessel} from '../../Services/bookingText';
-import {formatShortDate} from '../../Services/dateTime';
+import {formatVessel} from '../../Services/bookingText';
+import {formatShortDate, formatTimestamp} from '../../Services/dateTime';
 import {formatPartySize} from '../../Services/tripText';
 import {colors, radii, spacing} from '../../Theme';
 import {DisruptionBanner} from '../Bookings/DisruptionBanner';

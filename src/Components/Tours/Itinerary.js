@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {parseItineraryStop} from '../../Services/itinerary';
-import {Timeline} from '../Bookings/Timeline';
 import {Card} from '../Common/Card';
+import {Timeline} from '../Sections/Timeline';
 import {TourSection} from './TourSection';
 
 /** A tour's stops as a timeline. Nothing when it has none. */

@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {SubmitFooter} from '../../Components/Checkout/SubmitFooter';
 import {Card} from '../../Components/Common/Card';
 import {Screen} from '../../Components/Common/Screen';
 import {ScrollContent} from '../../Components/Common/ScrollContent';
 import {DiscardGuard} from '../../Components/Forms/DiscardGuard';
 import {PassengerFields} from '../../Components/Passengers/PassengerFields';
 import {RemovePassengerButton} from '../../Components/Passengers/RemovePassengerButton';
+import {SubmitFooter} from '../../Components/Sections/SubmitFooter';
 import {useExclusiveAction} from '../../Hooks/useExclusiveAction';
 import {useReturnOnSuccess} from '../../Hooks/useReturnOnSuccess';
 import {

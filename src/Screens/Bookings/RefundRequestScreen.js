@@ -5,7 +5,6 @@ import {
   EMPTY_BANK_ACCOUNT,
 } from '../../Components/Bookings/BankAccountFields';
 import {RefundCard} from '../../Components/Bookings/RefundCard';
-import {SubmitFooter} from '../../Components/Checkout/SubmitFooter';
 import {AppText} from '../../Components/Common/AppText';
 import {Banner} from '../../Components/Common/Banner';
 import {Card, SectionedCard} from '../../Components/Common/Card';
@@ -13,6 +12,7 @@ import {ListRow} from '../../Components/Common/ListRow';
 import {Screen} from '../../Components/Common/Screen';
 import {ScrollContent} from '../../Components/Common/ScrollContent';
 import {DiscardGuard} from '../../Components/Forms/DiscardGuard';
+import {SubmitFooter} from '../../Components/Sections/SubmitFooter';
 import {useExclusiveAction} from '../../Hooks/useExclusiveAction';
 import {useReturnOnSuccess} from '../../Hooks/useReturnOnSuccess';
 import {useRequestRefundMutation} from '../../Services/Api/refundsApi';

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {DeadlineBanner} from '../../Components/Checkout/DeadlineBanner';
 import {ReceiptCard} from '../../Components/Checkout/ReceiptCard';
 import {StepHeading} from '../../Components/Checkout/StepHeading';
-import {SubmitFooter} from '../../Components/Checkout/SubmitFooter';
 import {TransferDetailsCard} from '../../Components/Checkout/TransferDetailsCard';
 import {UploadProgress} from '../../Components/Checkout/UploadProgress';
 import {Button} from '../../Components/Common/Button';
@@ -14,6 +13,7 @@ import {
 } from '../../Components/Common/ResourceView';
 import {Screen} from '../../Components/Common/Screen';
 import {DiscardGuard} from '../../Components/Forms/DiscardGuard';
+import {SubmitFooter} from '../../Components/Sections/SubmitFooter';
 import {useExclusiveAction} from '../../Hooks/useExclusiveAction';
 import {usePaymentState} from '../../Hooks/usePaymentState';
 import {useResource} from '../../Hooks/useResource';

@@ -13,7 +13,7 @@ import {useResource} from '../../Hooks/useResource';
 import {selectProfile} from '../../Reducers/sessionSlice';
 import {listSavedPassengers} from '../../Services/Api/savedPassengersApi';
 import {buildDepartureDraft} from '../../Services/checkoutDraft';
-import {formatDateTime} from '../../Services/dateTime';
+import {formatTimestamp} from '../../Services/dateTime';
 import {
   excludePassengers,
   parsePassengerValues,
@@ -94,7 +94,7 @@ export function PassengersScreen({navigation, route}) {
       title={t('passengers.title')}
       subtitle={joinDetails(
         formatRoute(departure),
-        `${formatDateTime(departure.departAt)} ${t('common.wib')}`,
+        formatTimestamp(departure.departAt),
       )}
       onBack={navigation.goBack}
       footer={

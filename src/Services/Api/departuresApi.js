@@ -1,6 +1,6 @@
 import {baseApi} from './baseApi';
 
-export const departuresApi = baseApi.injectEndpoints({
+const departuresApi = baseApi.injectEndpoints({
   endpoints: build => ({
     /**
      * @param {{mode: string, direction: string, date: string}} params

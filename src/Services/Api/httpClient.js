@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /**
  * @typedef {object} ApiError

@@ -1,6 +1,6 @@
 import {baseApi} from './baseApi';
 
-export const placesApi = baseApi.injectEndpoints({
+const placesApi = baseApi.injectEndpoints({
   endpoints: build => ({
     /**
      * Lists every kind, so that one response stores the whole guide for offline use.

@@ -1,6 +1,6 @@
 import {baseApi} from './baseApi';
 
-export const weatherApi = baseApi.injectEndpoints({
+const weatherApi = baseApi.injectEndpoints({
   endpoints: build => ({
     /**
      * @param {import('./baseApi').Schemas['WeatherArea']} area

@@ -3,7 +3,7 @@ import {AppState, Vibration} from 'react-native';
 import {navigationRef} from '../../../../src/Navigators/navigationRef';
 import {createFakeAdapters} from '../../../support/fakeAdapters';
 import {pressButton} from '../../../support/interactions';
-import {renderPortScreen} from '../../../support/portActions';
+import {renderOperatorScreen} from '../../../support/operatorActions';
 import {advanceTime, api, getRequests, user} from '../../../support/renderApp';
 import {buildScannedTicket} from '../../../support/voyageBuilders';
 
@@ -44,7 +44,7 @@ beforeEach(() => {
 
 describe('CheckInScreen', () => {
   it('shows, counts and vibrates for an accepted ticket', async () => {
-    await renderPortScreen('CheckIn');
+    await renderOperatorScreen('CheckIn');
 
     await holdCodeInView(CODE);
 
@@ -61,7 +61,7 @@ describe('CheckInScreen', () => {
   ])('shows the refusal %s', async (code, expectedText) => {
     const ticket = buildScannedTicket({checkedInAt: '2027-01-09T23:15:00Z'});
     api.onPost('/checkin').reply(409, {code, params: {ticket}});
-    await renderPortScreen('CheckIn');
+    await renderOperatorScreen('CheckIn');
 
     await holdCodeInView(CODE);
 
@@ -69,7 +69,7 @@ describe('CheckInScreen', () => {
   });
 
   it('sends the selected voyageId', async () => {
-    await renderPortScreen('CheckIn', {voyageId: 'voyage-1'});
+    await renderOperatorScreen('CheckIn', {voyageId: 'voyage-1'});
 
     await holdCodeInView(CODE);
 
@@ -77,7 +77,7 @@ describe('CheckInScreen', () => {
   });
 
   it('submits a code once while it stays in view', async () => {
-    await renderPortScreen('CheckIn');
+    await renderOperatorScreen('CheckIn');
 
     await holdCodeInView(CODE, 60_000);
 
@@ -85,7 +85,7 @@ describe('CheckInScreen', () => {
   });
 
   it('submits each of two codes once while frames alternate between them', async () => {
-    await renderPortScreen('CheckIn');
+    await renderOperatorScreen('CheckIn');
 
     for (const code of [CODE, OTHER_CODE, CODE, OTHER_CODE]) {
       await holdCodeInView(code);
@@ -95,7 +95,7 @@ describe('CheckInScreen', () => {
   });
 
   it('uses a new scanId for a code that left the view', async () => {
-    await renderPortScreen('CheckIn');
+    await renderOperatorScreen('CheckIn');
     await holdCodeInView(CODE);
     await advanceTime(2_000);
 
@@ -107,7 +107,7 @@ describe('CheckInScreen', () => {
 
   it('reuses the scanId on Retry after a lost response', async () => {
     api.onPost('/checkin').networkError();
-    await renderPortScreen('CheckIn');
+    await renderOperatorScreen('CheckIn');
     await holdCodeInView(CODE);
 
     await pressButton('Retry');
@@ -118,7 +118,7 @@ describe('CheckInScreen', () => {
 
   it('keeps a typed code that matches no ticket', async () => {
     api.onPost('/checkin').reply(404, {code: 'ticket_not_found', params: {}});
-    await renderPortScreen('CheckIn');
+    await renderOperatorScreen('CheckIn');
     await pressButton('Type a ticket code');
     await user.paste(screen.getByLabelText('Ticket code'), CODE);
     await pressButton('Check in');
@@ -130,7 +130,7 @@ describe('CheckInScreen', () => {
   });
 
   it('turns the torch on', async () => {
-    await renderPortScreen('CheckIn');
+    await renderOperatorScreen('CheckIn');
 
     await user.press(screen.getByRole('switch', {name: 'Torch'}));
 
@@ -138,7 +138,7 @@ describe('CheckInScreen', () => {
   });
 
   it('deactivates the camera in the background', async () => {
-    await renderPortScreen('CheckIn');
+    await renderOperatorScreen('CheckIn');
 
     await setAppState('background');
 
@@ -146,7 +146,7 @@ describe('CheckInScreen', () => {
   });
 
   it('deactivates the camera under another screen', async () => {
-    await renderPortScreen('CheckIn');
+    await renderOperatorScreen('CheckIn');
 
     await act(async () => navigationRef.navigate('Pickups'));
 
@@ -157,7 +157,7 @@ describe('CheckInScreen', () => {
     const adapters = createFakeAdapters();
     adapters.camera.requestPermission.mockResolvedValue('denied');
 
-    await renderPortScreen('CheckIn', undefined, adapters);
+    await renderOperatorScreen('CheckIn', undefined, adapters);
 
     expect(
       screen.getByRole('button', {name: 'Open settings'}),
@@ -166,7 +166,7 @@ describe('CheckInScreen', () => {
   });
 
   it('says so when the phone has no camera', async () => {
-    await renderPortScreen('CheckIn');
+    await renderOperatorScreen('CheckIn');
 
     fireEvent(getScanner(), 'unavailable');
 

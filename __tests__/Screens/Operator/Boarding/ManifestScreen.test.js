@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {pressButton} from '../../../support/interactions';
-import {renderPortScreen} from '../../../support/portActions';
+import {renderOperatorScreen} from '../../../support/operatorActions';
 import {api, getRequests, user} from '../../../support/renderApp';
 import {
   buildManifestEntry,
@@ -12,7 +12,7 @@ import {
 function renderManifest(items) {
   api.onGet('/voyages/voyage-1').reply(200, buildVoyage());
   api.onGet('/voyages/voyage-1/manifest').reply(200, {items});
-  return renderPortScreen('Manifest', {voyageId: 'voyage-1'});
+  return renderOperatorScreen('Manifest', {voyageId: 'voyage-1'});
 }
 
 const buildEntries = count =>

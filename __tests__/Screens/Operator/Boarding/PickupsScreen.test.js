@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {buildBooking, buildPage} from '../../../support/builders';
 import {pressButton} from '../../../support/interactions';
-import {renderPortScreen} from '../../../support/portActions';
+import {renderOperatorScreen} from '../../../support/operatorActions';
 import {api} from '../../../support/renderApp';
 
 function renderShuttleBooking(overrides) {
@@ -13,7 +13,7 @@ function renderShuttleBooking(overrides) {
     ...overrides,
   });
   api.onGet('/operator/pickups').reply(200, buildPage([booking]));
-  return renderPortScreen('Pickups');
+  return renderOperatorScreen('Pickups');
 }
 
 describe('PickupsScreen', () => {

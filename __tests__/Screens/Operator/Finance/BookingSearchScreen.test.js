@@ -1,14 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import {buildBooking} from '../../../support/builders';
 import {pressButton} from '../../../support/interactions';
-import {renderPortScreen} from '../../../support/portActions';
+import {renderOperatorScreen} from '../../../support/operatorActions';
 import {advanceTime, api, getRequests, user} from '../../../support/renderApp';
 
 const stubMatches = items =>
   api.onGet('/operator/bookings').reply(200, {items});
 
 async function searchBookings(query) {
-  await renderPortScreen('BookingSearch');
+  await renderOperatorScreen('BookingSearch');
   await user.type(screen.getByLabelText('Reference, name or phone'), query);
   await advanceTime(400);
   await advanceTime(100);

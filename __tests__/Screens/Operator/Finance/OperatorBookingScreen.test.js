@@ -3,12 +3,12 @@ import {Linking} from 'react-native';
 import {buildBooking, buildRefund} from '../../../support/builders';
 import {buildReview} from '../../../support/financeBuilders';
 import {pressButton} from '../../../support/interactions';
-import {renderPortScreen} from '../../../support/portActions';
+import {renderOperatorScreen} from '../../../support/operatorActions';
 import {api, getCurrentRoute, user} from '../../../support/renderApp';
 
 function renderBooking(booking) {
   api.onGet('/operator/bookings/booking-1').reply(200, booking);
-  return renderPortScreen('OperatorBooking', {bookingId: 'booking-1'});
+  return renderOperatorScreen('OperatorBooking', {bookingId: 'booking-1'});
 }
 
 describe('OperatorBookingScreen', () => {

@@ -6,7 +6,7 @@ import {
   buildRefund,
 } from '../../../support/builders';
 import {pressButton} from '../../../support/interactions';
-import {renderPortScreen} from '../../../support/portActions';
+import {renderOperatorScreen} from '../../../support/operatorActions';
 import {api, user} from '../../../support/renderApp';
 
 const REQUESTED_REFUND = buildRefund({
@@ -22,7 +22,7 @@ function renderQueue(refund, booking = buildBooking()) {
   api
     .onGet('/operator/refunds')
     .reply(200, buildPage([{id: refund.id, refund, booking}]));
-  return renderPortScreen('Refunds');
+  return renderOperatorScreen('Refunds');
 }
 
 describe('RefundsScreen', () => {
@@ -96,7 +96,7 @@ describe('RefundsScreen', () => {
           },
         ]),
       );
-      await renderPortScreen('Refunds');
+      await renderOperatorScreen('Refunds');
 
       await user.press(screen.getByRole('radio', {name: 'Chargebacks'}));
 

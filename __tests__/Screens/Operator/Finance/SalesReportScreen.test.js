@@ -2,12 +2,12 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {buildSalesReport} from '../../../support/financeBuilders';
 import {pressButton} from '../../../support/interactions';
-import {renderPortScreen} from '../../../support/portActions';
+import {renderOperatorScreen} from '../../../support/operatorActions';
 import {api, getRequests, user} from '../../../support/renderApp';
 
 function renderReport(overrides) {
   api.onGet('/reports/sales').reply(200, buildSalesReport(overrides));
-  return renderPortScreen('SalesReport');
+  return renderOperatorScreen('SalesReport');
 }
 
 const getLatestRange = () => getRequests('get', '/reports/sales').at(-1).params;

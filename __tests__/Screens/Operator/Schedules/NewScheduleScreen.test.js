@@ -1,17 +1,17 @@
 import {screen} from '@testing-library/react-native';
 import {pressButton} from '../../../support/interactions';
-import {pickHour, renderPortScreen} from '../../../support/portActions';
+import {pickHour, renderOperatorScreen} from '../../../support/operatorActions';
 import {api, getRequests, user} from '../../../support/renderApp';
 import {buildVoyage} from '../../../support/voyageBuilders';
 
 const renderFilledForm = (date = '2027-01-12') =>
-  renderPortScreen('NewSchedule', {date, template: buildVoyage()});
+  renderOperatorScreen('NewSchedule', {date, template: buildVoyage()});
 
 const toggleRecurrence = () => user.press(screen.getByText('Repeat weekly'));
 
 describe('NewScheduleScreen', () => {
   it('marks the missing fields and sends nothing', async () => {
-    await renderPortScreen('NewSchedule', {date: '2027-01-12'});
+    await renderOperatorScreen('NewSchedule', {date: '2027-01-12'});
 
     await pressButton('Save');
 

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {pressButton} from '../../../support/interactions';
-import {pickHour, renderPortScreen} from '../../../support/portActions';
+import {pickHour, renderOperatorScreen} from '../../../support/operatorActions';
 import {api, getRequests, user} from '../../../support/renderApp';
 import {buildVoyage} from '../../../support/voyageBuilders';
 
@@ -11,7 +11,7 @@ const stubVoyage = overrides =>
 
 async function startAction(actionName, overrides) {
   stubVoyage(overrides);
-  await renderPortScreen('Voyage', {voyageId: 'voyage-1'});
+  await renderOperatorScreen('Voyage', {voyageId: 'voyage-1'});
   await pressButton(actionName);
 }
 

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {buildTextRules} from '../../../Services/listingValidation';
+import {buildTextRules} from '../../../Services/fieldValidation';
 import {FormField} from '../../Forms/FormField';
 import {TextField} from '../../Forms/TextField';
 import {ChipSelector} from './ChipSelector';

@@ -1,9 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import {buildTextRules} from '../../../Services/fieldValidation';
 import {LISTING_LIMITS} from '../../../Services/listingForms';
-import {
-  buildTextRules,
-  buildTitleRules,
-} from '../../../Services/listingValidation';
+import {buildTitleRules} from '../../../Services/listingValidation';
 import {BilingualFields} from './BilingualFields';
 import {FormCard} from './FormCard';
 

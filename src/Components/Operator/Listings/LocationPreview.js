@@ -9,7 +9,7 @@ import {
 } from '../../../Services/islandMap';
 import {hasCoordinates} from '../../../Services/places';
 import {Banner} from '../../Common/Banner';
-import {IslandMap} from '../../Explore/IslandMap';
+import {IslandMap} from '../../Sections/IslandMap';
 
 /** The place form's coordinates on the island map, or a warning when they are far from Bawean. */
 export function LocationPreview({control}) {

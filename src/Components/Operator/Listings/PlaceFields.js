@@ -1,12 +1,12 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {LISTING_LIMITS} from '../../../Services/listingForms';
-import {PLACE_KINDS} from '../../../Services/listings';
 import {
-  buildCoordinateRules,
   buildRequiredTextRules,
   buildTextRules,
-} from '../../../Services/listingValidation';
+} from '../../../Services/fieldValidation';
+import {LISTING_LIMITS} from '../../../Services/listingForms';
+import {PLACE_KINDS} from '../../../Services/listings';
+import {buildCoordinateRules} from '../../../Services/listingValidation';
 import {SegmentedControl} from '../../Common/SegmentedControl';
 import {FormField} from '../../Forms/FormField';
 import {CoordinateField} from './CoordinateField';

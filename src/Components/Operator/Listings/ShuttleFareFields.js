@@ -1,10 +1,10 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {LISTING_LIMITS} from '../../../Services/listingForms';
 import {
   buildCountRules,
   buildRequiredTextRules,
-} from '../../../Services/listingValidation';
+} from '../../../Services/fieldValidation';
+import {LISTING_LIMITS} from '../../../Services/listingForms';
 import {SegmentedControl} from '../../Common/SegmentedControl';
 import {FormField} from '../../Forms/FormField';
 import {PortField} from '../../Shuttle/PortField';

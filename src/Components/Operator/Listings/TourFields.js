@@ -1,10 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useAppConfig} from '../../../Hooks/useAppConfig';
+import {buildCountRules} from '../../../Services/fieldValidation';
 import {LISTING_LIMITS} from '../../../Services/listingForms';
-import {
-  buildCountRules,
-  buildLineRules,
-} from '../../../Services/listingValidation';
+import {buildLineRules} from '../../../Services/listingValidation';
 import {FormField} from '../../Forms/FormField';
 import {BilingualFields} from './BilingualFields';
 import {DescriptionCard} from './DescriptionCard';

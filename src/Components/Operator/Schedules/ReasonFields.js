@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {buildTextRules} from '../../../Services/listingValidation';
+import {buildTextRules} from '../../../Services/fieldValidation';
 import {Card} from '../../Common/Card';
 import {FormField} from '../../Forms/FormField';
 import {SelectField} from '../../Forms/PickerField';

@@ -1,6 +1,6 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {buildRequiredTextRules} from '../../../Services/listingValidation';
+import {buildRequiredTextRules} from '../../../Services/fieldValidation';
 import {DEFAULT_TERMINALS} from '../../../Services/voyageForm';
 import {AppText} from '../../Common/AppText';
 import {Card} from '../../Common/Card';

@@ -1,6 +1,5 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {SubmitFooter} from '../../../Components/Checkout/SubmitFooter';
 import {AppText} from '../../../Components/Common/AppText';
 import {Screen} from '../../../Components/Common/Screen';
 import {ScrollContent} from '../../../Components/Common/ScrollContent';
@@ -11,6 +10,7 @@ import {PlaceFields} from '../../../Components/Operator/Listings/PlaceFields';
 import {ShuttleFareFields} from '../../../Components/Operator/Listings/ShuttleFareFields';
 import {TourFields} from '../../../Components/Operator/Listings/TourFields';
 import {VisibilityCard} from '../../../Components/Operator/Listings/VisibilityCard';
+import {SubmitFooter} from '../../../Components/Sections/SubmitFooter';
 import {useExclusiveAction} from '../../../Hooks/useExclusiveAction';
 import {useListingPhotos} from '../../../Hooks/useListingPhotos';
 import {useSaveListingMutation} from '../../../Services/Api/listingsApi';

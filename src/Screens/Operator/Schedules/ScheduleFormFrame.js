@@ -2,11 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {SubmitFooter} from '../../../Components/Checkout/SubmitFooter';
 import {IconText} from '../../../Components/Common/IconText';
 import {Screen} from '../../../Components/Common/Screen';
 import {ScrollContent} from '../../../Components/Common/ScrollContent';
 import {DiscardGuard} from '../../../Components/Forms/DiscardGuard';
+import {SubmitFooter} from '../../../Components/Sections/SubmitFooter';
 import {useExclusiveAction} from '../../../Hooks/useExclusiveAction';
 
 /** The screen around a schedule `form`: its submit button, errors and discard guard. */

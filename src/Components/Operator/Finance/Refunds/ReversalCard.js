@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {formatTimestamp} from '../../../../Services/bookingText';
 import {formatRupiah} from '../../../../Services/currency';
+import {formatTimestamp} from '../../../../Services/dateTime';
 import {AppText} from '../../../Common/AppText';
 import {Banner} from '../../../Common/Banner';
 import {CardSection, SectionedCard} from '../../../Common/Card';

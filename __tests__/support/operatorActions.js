@@ -4,7 +4,7 @@ import {pressButton} from './interactions';
 import {renderApp, user} from './renderApp';
 
 /** Starts the app as an operator, on one screen. */
-export const renderPortScreen = (name, params, adapters) =>
+export const renderOperatorScreen = (name, params, adapters) =>
   renderApp({
     route: [name, params],
     profile: buildProfile({role: 'operator'}),
