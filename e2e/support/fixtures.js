@@ -47,6 +47,12 @@ export const test = baseTest.extend({
     server.smsGateway.messages = [];
     const pageErrors = [];
     page.on('pageerror', error => pageErrors.push(error.stack));
+    // React logs an error that a ScreenErrorBoundary catches.
+    page.on('console', message => {
+      if (/^\w*Error: /.test(message.text())) {
+        pageErrors.push(message.text());
+      }
+    });
 
     await use(new AppDriver(page));
 

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
-import en from './translations/en';
-import id from './translations/id';
+import en from './translations/en.json';
+import id from './translations/id.json';
 
 const LANGUAGES = ['id', 'en'];
 

@@ -5,10 +5,14 @@ import {colors} from '../Theme';
 import {AppServices} from './AppServices';
 import {ConfigGate} from './ConfigGate';
 import {navigationRef} from './navigationRef';
-import {STACK_SCREENS} from './stackScreens';
+import {OPERATOR_SCREENS} from './operatorScreens';
+import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 import {TabNavigator} from './TabNavigator';
+import {TRAVELLER_SCREENS} from './travellerScreens';
 
 const Stack = createNativeStackNavigator();
+
+const STACK_SCREENS = {...TRAVELLER_SCREENS, ...OPERATOR_SCREENS};
 
 const NAVIGATION_THEME = {
   ...DefaultTheme,
@@ -19,8 +23,10 @@ const NAVIGATION_THEME = {
   },
 };
 
-const renderWithConfig = ({navigation, children}) => (
-  <ConfigGate onBack={navigation.goBack}>{children}</ConfigGate>
+const renderScreenLayout = ({navigation, children}) => (
+  <ScreenErrorBoundary onBack={navigation.goBack}>
+    <ConfigGate onBack={navigation.goBack}>{children}</ConfigGate>
+  </ScreenErrorBoundary>
 );
 
 /** One stack: the tabs, with every other screen above them. */
@@ -33,7 +39,7 @@ export function RootNavigator() {
       onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Group screenLayout={renderWithConfig}>
+        <Stack.Group screenLayout={renderScreenLayout}>
           {Object.entries(STACK_SCREENS).map(([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}

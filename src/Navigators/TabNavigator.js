@@ -4,6 +4,7 @@ import {AccountScreen} from '../Screens/Account/AccountScreen';
 import {BookingsScreen} from '../Screens/Bookings/BookingsScreen';
 import {ExploreScreen} from '../Screens/Explore/ExploreScreen';
 import {HomeScreen} from '../Screens/Home/HomeScreen';
+import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 
 const Tab = createBottomTabNavigator();
 
@@ -15,9 +16,16 @@ const renderTabBar = ({state, navigation}) => (
   />
 );
 
+const renderScreenLayout = ({children}) => (
+  <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+);
+
 export function TabNavigator() {
   return (
-    <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
+    <Tab.Navigator
+      screenOptions={{headerShown: false}}
+      screenLayout={renderScreenLayout}
+      tabBar={renderTabBar}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Bookings" component={BookingsScreen} />
       <Tab.Screen name="Explore" component={ExploreScreen} />

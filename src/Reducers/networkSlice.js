@@ -13,6 +13,7 @@ export const networkSlice = createSlice({
     },
   },
   selectors: {
+    selectIsServerReachable: state => state.isServerReachable,
     selectIsOffline: state => !state.isConnected || !state.isServerReachable,
     selectNeedsHealthCheck: state =>
       state.isConnected && !state.isServerReachable,
@@ -20,4 +21,8 @@ export const networkSlice = createSlice({
 });
 
 export const {setConnected, setServerReachable} = networkSlice.actions;
-export const {selectIsOffline, selectNeedsHealthCheck} = networkSlice.selectors;
+export const {
+  selectIsOffline,
+  selectIsServerReachable,
+  selectNeedsHealthCheck,
+} = networkSlice.selectors;

@@ -1,5 +1,8 @@
 import {createApi} from '@reduxjs/toolkit/query/react';
-import {setServerReachable} from '../../Reducers/networkSlice';
+import {
+  selectIsServerReachable,
+  setServerReachable,
+} from '../../Reducers/networkSlice';
 import {buildCacheKey, cacheResponses} from '../../Reducers/offlineCacheSlice';
 import {expireSession, selectToken} from '../../Reducers/sessionSlice';
 import {getServerTime, setClockOffset} from '../../Reducers/settingsSlice';
@@ -53,13 +56,23 @@ async function runBaseQuery(request, api, cacheOptions = {}) {
   // A reply that arrives after a sign-out must not change the next session.
   const isSessionUnchanged = () =>
     token === null || token === selectToken(getState());
+  const isRecoveryAttempt = !selectIsServerReachable(getState());
+
+  // Going online refetches every query. If a reply to an earlier request counted,
+  // one failing endpoint beside a working one would repeat that without pause.
+  function reportReachability(isReachable) {
+    if (!isReachable || isRecoveryAttempt) {
+      dispatch(setServerReachable(isReachable));
+    }
+  }
+
   try {
     const {data, headers} = await sendRequest({
       ...request,
       baseURL: deviceAdapters.appInfo.apiUrl,
       headers: {...request.headers, Authorization: token && `Bearer ${token}`},
     });
-    dispatch(setServerReachable(true));
+    reportReachability(true);
     if (headers.date) {
       dispatch(setClockOffset(Date.parse(headers.date) - Date.now()));
     }
@@ -69,7 +82,7 @@ async function runBaseQuery(request, api, cacheOptions = {}) {
     return {data: data || null};
   } catch (error) {
     if (error.code !== 'timeout') {
-      dispatch(setServerReachable(error.code !== 'network_unreachable'));
+      reportReachability(error.code !== 'network_unreachable');
     }
     if (error.status === 401 && token && isSessionUnchanged()) {
       dispatch(expireSession());
