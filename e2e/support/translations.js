@@ -8,11 +8,9 @@ export async function loadTranslator(language) {
     import.meta.url,
   );
   const translation = JSON.parse(await readFile(fileUrl));
-  return i18next
-    .createInstance()
-    .init({
-      lng: language,
-      resources: {[language]: {translation}},
-      interpolation: {escapeValue: false},
-    });
+  return i18next.createInstance().init({
+    lng: language,
+    resources: {[language]: {translation}},
+    interpolation: {escapeValue: false},
+  });
 }

@@ -4,6 +4,8 @@ CREATE TABLE payments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   sequence_number bigint GENERATED ALWAYS AS IDENTITY,
   booking_id uuid NOT NULL REFERENCES bookings,
+  -- A copy of bookings.type, which never changes. With it, the sales report reads no booking.
+  booking_type text NOT NULL,
   method text NOT NULL CHECK (method IN ('card', 'transfer')),
   status text NOT NULL DEFAULT 'pending'
     CHECK (status IN ('pending', 'under_review', 'paid', 'failed', 'rejected')),

@@ -119,13 +119,11 @@ describe('GET /payment-return', () => {
   it('opens the app and ignores the status in its query', async () => {
     const {traveller, payment} = await createPendingPayment('card');
 
-    const response = await requestAsGuest()
-      .get('/payment-return')
-      .query({
-        order_id: payment.id,
-        status_code: 200,
-        transaction_status: 'capture',
-      });
+    const response = await requestAsGuest().get('/payment-return').query({
+      order_id: payment.id,
+      status_code: 200,
+      transaction_status: 'capture',
+    });
 
     expect(response.text).toContain('href="layarbawean://payment"');
     expect(await fetchPayment(traveller, payment)).toMatchObject({
