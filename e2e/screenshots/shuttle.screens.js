@@ -1,10 +1,10 @@
-import {insertSampleListings} from '../../server/dev/sampleData/sampleListings.js';
+import {insertSampleShuttleFares} from '../../server/dev/sampleData/sampleListings.js';
 import {testContext} from '../../server/test/support/testContext.js';
 import {test} from './fixtures.js';
 
 test('shuttle', async ({app, t, captureScreen}) => {
   const openPicker = key => app.getButton(new RegExp(`^${t(key)}:`)).click();
-  await insertSampleListings(testContext);
+  await insertSampleShuttleFares(testContext);
   await app.launchApp();
   await app.openScreen('Shuttle', {pax: 2});
   await captureScreen('shuttle-blank');

@@ -1,5 +1,4 @@
 import {readFile} from 'node:fs/promises';
-import sharp from 'sharp';
 import {storeListingPhoto} from '../../src/modules/files/listingPhotoService.js';
 import {
   createPlace,
@@ -8,7 +7,6 @@ import {
 import {createShuttleFare} from '../../src/modules/shuttles/shuttleService.js';
 import {createTour} from '../../src/modules/tours/tourService.js';
 
-const PHOTO_WIDTH = 1200;
 const VEHICLE_SEATS = {motorbike: 1, car: 4, minibus: 12};
 
 const readSampleFile = relativePath =>
@@ -16,14 +14,28 @@ const readSampleFile = relativePath =>
 const readSampleJson = async name =>
   JSON.parse(await readSampleFile(`${name}.json`));
 
+// Each WebP file is its SVG source at 1,200 px wide: the SVG filters take seconds to rasterise.
 async function storeArtwork(context, name) {
-  const svg = await readSampleFile(`artwork/${name}.svg`);
-  const png = await sharp(svg)
-    .resize(PHOTO_WIDTH)
-    .png({compressionLevel: 1})
-    .toBuffer();
-  const photo = await storeListingPhoto(context, png);
+  const imageBytes = await readSampleFile(`artwork/${name}.webp`);
+  const photo = await storeListingPhoto(context, imageBytes);
   return [name, photo.id];
+}
+
+/** Creates one fare for each vehicle of each sample zone. */
+export async function insertSampleShuttleFares(context) {
+  const zones = await readSampleJson('shuttleZones');
+  for (const {port, zone, pricesIdr} of zones) {
+    for (const [vehicle, priceIdr] of Object.entries(pricesIdr)) {
+      await createShuttleFare(context, {
+        port,
+        zone,
+        vehicle,
+        seats: VEHICLE_SEATS[vehicle],
+        priceIdr,
+        active: true,
+      });
+    }
+  }
 }
 
 /** Creates the sample guide, tours and shuttle fares in a database that has no places. */
@@ -32,9 +44,8 @@ export async function insertSampleListings(context) {
   if (existingPlaces.length > 0) {
     return;
   }
-  const [places, tours, zones] = await Promise.all(
-    ['places', 'tours', 'shuttleZones'].map(readSampleJson),
-  );
+  const places = await readSampleJson('places');
+  const tours = await readSampleJson('tours');
   const artworkNames = new Set(
     [...places, ...tours].flatMap(({artwork}) => artwork),
   );
@@ -55,16 +66,5 @@ export async function insertSampleListings(context) {
   for (const tour of tours) {
     await createTour(context, buildInput(tour));
   }
-  for (const {port, zone, pricesIdr} of zones) {
-    for (const [vehicle, priceIdr] of Object.entries(pricesIdr)) {
-      await createShuttleFare(context, {
-        port,
-        zone,
-        vehicle,
-        seats: VEHICLE_SEATS[vehicle],
-        priceIdr,
-        active: true,
-      });
-    }
-  }
+  await insertSampleShuttleFares(context);
 }
