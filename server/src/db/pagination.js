@@ -29,23 +29,21 @@ function decodeCursor(cursor) {
  * and the limit. It selects one extra row, which tells `buildPage` that another page exists.
  *
  * @param {string} sortColumns A timestamp column and an ID column, such as `created_at, id`.
+ *   The timestamp's date column may precede them, so that its index supplies the order.
  * @param {'ASC' | 'DESC'} direction
  * @param {{cursor?: string, limit: number}} page
  */
 export function buildPageClause(sortColumns, direction, {cursor, limit}) {
-  const order = raw(
-    sortColumns
-      .split(',')
-      .map(column => `${column} ${direction}`)
-      .join(','),
-  );
+  const columns = sortColumns.split(',');
+  const order = raw(columns.map(column => `${column} ${direction}`).join(','));
   if (!cursor) {
     return sql`true ORDER BY ${order} LIMIT ${limit + 1}`;
   }
   const {timestamp, id} = decodeCursor(cursor);
   const operator = raw(direction === 'ASC' ? '>' : '<');
+  const cursorColumns = raw(columns.slice(-2).join(','));
   return sql`
-    (${raw(sortColumns)}) ${operator} (${timestamp}::timestamptz, ${id}::uuid)
+    (${cursorColumns}) ${operator} (${timestamp}::timestamptz, ${id}::uuid)
     ORDER BY ${order} LIMIT ${limit + 1}`;
 }
 
