@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import {BUSINESS_RULES} from '../../businessRules.js';
 import {InvalidRequestError, ProblemError} from '../../lib/errors.js';
@@ -27,6 +28,10 @@ const VARIANTS = {
     maxBytes: 40_000,
   },
 };
+
+// Encoding shares Node's four worker threads with DNS and the database's password exchange.
+// Leaving two free keeps a burst of uploads from timing out new connections.
+const runEncodingTask = pLimit(2);
 
 export class ImageTooLargeError extends ProblemError {
   constructor() {
@@ -71,7 +76,9 @@ export async function encodeImage(imageBytes, variantName) {
     limitInputPixels: false,
     failOn: 'truncated',
   });
-  const {width, height} = await image.metadata().catch(rejectUnreadableImage);
+  const {width, height} = await runEncodingTask(() => image.metadata()).catch(
+    rejectUnreadableImage,
+  );
   if (width * height > MAX_PIXEL_COUNT) {
     throw new ImageTooLargeError();
   }
@@ -80,7 +87,7 @@ export async function encodeImage(imageBytes, variantName) {
     .autoOrient()
     .resize({...size, withoutEnlargement: true})
     .flatten({background: '#FFFFFF'});
-  return encodeJpeg(resizedImage, {quality, maxBytes}).catch(
+  return runEncodingTask(encodeJpeg, resizedImage, {quality, maxBytes}).catch(
     rejectUnreadableImage,
   );
 }

@@ -1,0 +1,22 @@
+import sharp from 'sharp';
+import {describe, expect, it} from 'vitest';
+import {encodeImage} from '../../src/modules/files/imageEncoding.js';
+import {buildImage} from '../support/factories.js';
+
+async function encodeAndCountTasks(imageBytes) {
+  await encodeImage(imageBytes, 'receipt');
+  const {queue, process} = sharp.counters();
+  return queue + process;
+}
+
+describe('encodeImage', () => {
+  it('gives the thread pool at most 2 of 12 concurrent uploads', async () => {
+    const imageBytes = await buildImage({width: 1280, height: 2000});
+
+    const taskCounts = await Promise.all(
+      Array.from({length: 12}, () => encodeAndCountTasks(imageBytes)),
+    );
+
+    expect(Math.max(...taskCounts)).toBeLessThanOrEqual(2);
+  });
+});
