@@ -28,6 +28,8 @@ export default defineConfig(({mode}) => ({
     mainFields: ['browser', 'module', 'main'],
   },
   optimizeDeps: {
+    // The plugin above adds this import after Vite's dependency scan.
+    include: ['react/jsx-runtime'],
     rolldownOptions: {moduleTypes: {'.js': 'jsx'}, resolve: {extensions}},
   },
   build: {
