@@ -38,6 +38,8 @@ export function Button({
     : enabledLook;
   return (
     <Touchable
+      // Without a label, Android replaces the title with "busy" and keeps that after loading.
+      aria-label={title}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       style={[
