@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, sizes, spacing} from '../../Theme';
 
 /** Returns the props of a screen's ScrollView or list: margins, bottom clearance and pull to refresh. */
-export function useScrollProps({onRefresh, contentStyle}) {
+export function useScrollProps({onRefresh, refreshControlProps, contentStyle}) {
   const insets = useSafeAreaInsets();
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -27,15 +27,24 @@ export function useScrollProps({onRefresh, contentStyle}) {
         onRefresh={handleRefresh}
         colors={[colors.primary]}
         tintColor={colors.primary}
+        {...refreshControlProps}
       />
     ),
   };
 }
 
 /** A screen's scrolling content, with 12 dp between its children. */
-export function ScrollContent({onRefresh, contentStyle, ...props}) {
+export function ScrollContent({
+  onRefresh,
+  refreshControlProps,
+  contentStyle,
+  ...props
+}) {
   return (
-    <ScrollView {...useScrollProps({onRefresh, contentStyle})} {...props} />
+    <ScrollView
+      {...useScrollProps({onRefresh, refreshControlProps, contentStyle})}
+      {...props}
+    />
   );
 }
 

@@ -16,7 +16,10 @@ export function SegmentedControl({options, value, onChange, style}) {
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.segment}>
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+            <View
+              // A flattened view loses its borderRadius on Android when it gains a background.
+              collapsable={false}
+              style={[styles.pill, isSelected && styles.selectedPill]}>
               <AppText
                 variant={isSelected ? 'bodyStrong' : 'body'}
                 color={isSelected ? 'primaryDark' : 'textSecondary'}

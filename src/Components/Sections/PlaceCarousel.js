@@ -17,7 +17,11 @@ function CaptionGradient() {
   const gradientId = useId();
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={colors.primaryDark} stopOpacity={0} />
@@ -33,7 +37,7 @@ function CaptionGradient() {
             />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        <Rect width="100" height="100" fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

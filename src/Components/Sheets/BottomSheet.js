@@ -31,7 +31,11 @@ export function BottomSheet({title, footer, onClose, children}) {
         navigationBarTranslucent: true,
         onRequestClose: onClose,
       }}
-      customAvoidingViewProps={{behavior: 'padding'}}
+      customAvoidingViewProps={{
+        behavior: 'padding',
+        // The keyboard covers the bottom inset, so the sheet's padding for it goes behind the keyboard.
+        keyboardVerticalOffset: -insets.bottom,
+      }}
       customStyles={{
         wrapper: [styles.scrim, {paddingTop: insets.top + spacing.xl}],
         container: [styles.sheet, {paddingBottom: insets.bottom + spacing.sm}],
@@ -50,6 +54,7 @@ export function BottomSheet({title, footer, onClose, children}) {
       </Row>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
         contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
