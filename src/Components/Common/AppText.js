@@ -9,11 +9,14 @@ export function AppText({
   color = 'text',
   align,
   style,
+  'aria-live': liveRegion,
   ...props
 }) {
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Text ignores `aria-live`, unlike View.
+      accessibilityLiveRegion={liveRegion}
       style={[
         textStyles[variant],
         {color: colors[color], textAlign: align},

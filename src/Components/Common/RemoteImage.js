@@ -27,6 +27,7 @@ export function RemoteImage({
       {Boolean(uri) && (
         <Image
           key={imageKey}
+          accessible={Boolean(label)}
           aria-label={label}
           source={{uri}}
           resizeMode={resizeMode}

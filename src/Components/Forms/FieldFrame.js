@@ -22,7 +22,7 @@ export function FieldFrame({label, hint, error, style, children}) {
       )}
       {children}
       {Boolean(error) && (
-        <Row gap="xs" role="alert" aria-live="polite">
+        <Row accessible gap="xs" role="alert" aria-live="polite">
           <Icon name="alert-circle" size={16} color="danger" />
           <AppText variant="caption" color="danger" style={styles.message}>
             {error}
