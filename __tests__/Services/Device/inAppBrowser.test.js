@@ -17,6 +17,11 @@ async function emitAppState(appState) {
   await flushPromises();
 }
 
+beforeEach(() => {
+  jest.clearAllMocks();
+  AppState.currentState = 'active';
+});
+
 describe('with an in-app browser', () => {
   beforeEach(() => {
     InAppBrowser.isAvailable.mockResolvedValue(true);
@@ -30,6 +35,24 @@ describe('with an in-app browser', () => {
       'layarbawean://payment',
       expect.objectContaining({showInRecents: true}),
     );
+  });
+
+  it('opens no page while a system prompt keeps the app inactive', async () => {
+    AppState.currentState = 'inactive';
+
+    inAppBrowser.openPaymentPage(PAYMENT_URL);
+    await flushPromises();
+
+    expect(InAppBrowser.openAuth).not.toHaveBeenCalled();
+  });
+
+  it('opens the page when an inactive app becomes active', async () => {
+    AppState.currentState = 'inactive';
+    inAppBrowser.openPaymentPage(PAYMENT_URL);
+
+    await emitAppState('active');
+
+    expect(InAppBrowser.openAuth).toHaveBeenCalledTimes(1);
   });
 
   it.each(['success', 'cancel'])(

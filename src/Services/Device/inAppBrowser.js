@@ -28,6 +28,11 @@ export const inAppBrowser = {
    * @returns {Promise<void>} Resolves when the user is back in the app, whatever the payment status.
    */
   async openPaymentPage(url) {
+    // The notification permission prompt of a first booking can still be open, and iOS
+    // starts no authentication session from an inactive app.
+    if (AppState.currentState !== 'active') {
+      await waitForForeground();
+    }
     if (await InAppBrowser.isAvailable()) {
       await InAppBrowser.openAuth(url, PAYMENT_RETURN_URL, BROWSER_OPTIONS);
     } else {
