@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {Keyboard, Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../../Theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
@@ -24,8 +24,13 @@ export function ConfirmDialog({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      onShow={Keyboard.dismiss}
       onRequestClose={onClose}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        style={styles.scrim}
+        contentContainerStyle={styles.centered}>
         <View aria-modal style={styles.dialog}>
           <AppText role="heading" variant="heading">
             {title}

@@ -15,9 +15,12 @@ export function Screen({
   ...headerProps
 }) {
   const insets = useSafeAreaInsets();
+  const footerPadding = Math.max(insets.bottom + spacing.xs, spacing.md);
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, so the footer keeps only spacing.md above it.
+      keyboardVerticalOffset={footer ? spacing.md - footerPadding : 0}
       style={[
         styles.fill,
         {
@@ -29,11 +32,7 @@ export function Screen({
       {header === undefined ? <ScreenHeader {...headerProps} /> : header}
       <View style={styles.fill}>{children}</View>
       {footer && (
-        <View
-          style={[
-            styles.footer,
-            {paddingBottom: Math.max(insets.bottom + spacing.xs, spacing.md)},
-          ]}>
+        <View style={[styles.footer, {paddingBottom: footerPadding}]}>
           {footer}
         </View>
       )}

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {formatCallingCode, PHONE_COUNTRIES} from '../../Services/phone';
 import {colors, sizes, spacing} from '../../Theme';
 import {AppText} from '../Common/AppText';
@@ -14,6 +14,12 @@ export function PhoneField({value, onChange, ...props}) {
   const {t} = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const callingCode = formatCallingCode(value.country);
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  }
+
   return (
     <>
       <TextField
@@ -25,7 +31,7 @@ export function PhoneField({value, onChange, ...props}) {
         leading={
           <Touchable
             aria-label={`${t('pickers.country')}: ${callingCode}`}
-            onPress={() => setIsPickerOpen(true)}
+            onPress={openPicker}
             style={styles.countryButton}>
             <AppText variant="bodyStrong">{callingCode}</AppText>
             <Icon name="chevron-down" color="textSecondary" />

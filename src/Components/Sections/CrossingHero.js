@@ -6,13 +6,20 @@ import {colors, spacing} from '../../Theme';
 const HERO_HEIGHT = 246;
 const CARD_OVERLAP = 26;
 
-/** The ferry artwork at the top of a ScrollContent. The card that follows it overlaps its edge. */
-export function CrossingHero({children}) {
+/**
+ * The ferry artwork at the top of a ScrollContent. The card that follows it overlaps its edge.
+ * With `isCollapsed` it hides the artwork and is only as tall as its children.
+ */
+export function CrossingHero({isCollapsed, children}) {
   const insets = useSafeAreaInsets();
   return (
     <ImageBackground
       source={crossingImage}
-      style={[styles.hero, {height: HERO_HEIGHT + insets.top}]}>
+      imageStyle={isCollapsed && styles.hiddenImage}
+      style={[
+        styles.hero,
+        isCollapsed ? styles.collapsedHero : {height: HERO_HEIGHT + insets.top},
+      ]}>
       {children}
     </ImageBackground>
   );
@@ -25,4 +32,6 @@ const styles = StyleSheet.create({
     marginBottom: -(CARD_OVERLAP + spacing.md),
     backgroundColor: colors.primaryDark,
   },
+  collapsedHero: {paddingBottom: CARD_OVERLAP + spacing.sm},
+  hiddenImage: {opacity: 0},
 });
