@@ -1,3 +1,4 @@
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {StaleDataBanner} from '../../Components/Common/ResourceView';
 import {Screen} from '../../Components/Common/Screen';
@@ -25,6 +26,7 @@ const PRODUCT_ROUTES = {
 
 /** The next trip, today's sea, the four products and destinations. Each section loads on its own. */
 export function HomeScreen({navigation}) {
+  const insets = useSafeAreaInsets();
   const navigateSignedIn = useSignInGate();
   const isOffline = useIsOffline();
   const isSignedIn = useSelector(selectIsSignedIn);
@@ -45,7 +47,9 @@ export function HomeScreen({navigation}) {
 
   return (
     <Screen header={<StatusBarBackdrop />}>
-      <ScrollContent onRefresh={refetchAll}>
+      <ScrollContent
+        onRefresh={refetchAll}
+        refreshControlProps={{progressViewOffset: insets.top}}>
         <HomeHero
           now={forecast.now}
           profileName={profile?.name}
