@@ -5,8 +5,8 @@ import {useIsOffline} from '../../../Hooks/useIsOffline';
 import {Button} from '../../Common/Button';
 import {ErrorBanner} from '../../Common/ErrorBanner';
 import {OfflineReason} from '../../Common/OfflineReason';
-import {DiscardDialog} from '../../Forms/DiscardDialog';
 import {BottomSheet} from '../../Sheets/BottomSheet';
+import {DiscardPrompt} from './DiscardPrompt';
 
 /**
  * A sheet around a short `form`. It submits once at a time, stays open until the reply has
@@ -45,25 +45,26 @@ export function FormSheet({
       title={title}
       onClose={handleClose}
       footer={
-        <>
-          <ErrorBanner error={error} onRetry={submitForm} />
-          <OfflineReason />
-          <Button
-            variant={submitVariant}
-            title={submitTitle}
-            isLoading={isSubmitting}
-            isDisabled={isOffline}
-            onPress={submitForm}
+        isConfirmingDiscard ? (
+          <DiscardPrompt
+            onConfirm={onClose}
+            onCancel={() => setIsConfirmingDiscard(false)}
           />
-        </>
+        ) : (
+          <>
+            <ErrorBanner error={error} onRetry={submitForm} />
+            <OfflineReason />
+            <Button
+              variant={submitVariant}
+              title={submitTitle}
+              isLoading={isSubmitting}
+              isDisabled={isOffline}
+              onPress={submitForm}
+            />
+          </>
+        )
       }>
       {children}
-      {isConfirmingDiscard && (
-        <DiscardDialog
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
     </BottomSheet>
   );
 }
