@@ -9,6 +9,7 @@ import {TitleBar} from '../../Components/Common/ScreenHeader';
 import {ScrollContent} from '../../Components/Common/ScrollContent';
 import {StatusBarBackdrop} from '../../Components/Common/StatusBarBackdrop';
 import {CrossingHero} from '../../Components/Sections/CrossingHero';
+import {useIsKeyboardVisible} from '../../Hooks/useIsKeyboardVisible';
 import {selectIsSignedIn, selectProfile} from '../../Reducers/sessionSlice';
 
 /**
@@ -19,6 +20,7 @@ export function SignInScreen({navigation, route}) {
   const {t} = useTranslation();
   const isSignedIn = useSelector(selectIsSignedIn);
   const profile = useSelector(selectProfile);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [sentCode, setSentCode] = useState(null);
   const [isEditingPhone, setIsEditingPhone] = useState(true);
   const isComplete = isSignedIn && profile.name !== '';
@@ -40,7 +42,7 @@ export function SignInScreen({navigation, route}) {
   return (
     <Screen header={<StatusBarBackdrop />}>
       <ScrollContent>
-        <CrossingHero>
+        <CrossingHero isCollapsed={isKeyboardVisible}>
           <TitleBar
             title={t('auth.title')}
             subtitle={t('auth.subtitle')}
