@@ -20,7 +20,7 @@ import {useTicketBooking} from '../../Hooks/useOwnBookings';
 import {getBookingAction} from '../../Services/bookingActions';
 import {isPaid} from '../../Services/bookingStatus';
 import {formatTicketMessage} from '../../Services/bookingText';
-import {spacing} from '../../Theme';
+import {colors, spacing} from '../../Theme';
 
 /** A booking's e-ticket at full brightness, from the copy on the phone. Route params: `{bookingId}`. */
 export function TicketScreen({navigation, route}) {
@@ -91,7 +91,9 @@ export function TicketScreen({navigation, route}) {
       <SessionGate
         resource={resource}
         onSignIn={() => navigation.navigate('SignIn')}>
-        <ScrollContent onRefresh={resource.refetch}>
+        <ScrollContent
+          onRefresh={resource.refetch}
+          refreshControlProps={{tintColor: colors.textOnDark}}>
           {renderTicket()}
           {hasValidTicket && (
             <IconText
