@@ -31,6 +31,7 @@ CREATE INDEX ON departures (mode, direction, depart_at);
 CREATE INDEX ON departures (depart_at);
 CREATE INDEX departures_not_departed_index ON departures (depart_at)
   WHERE status IN ('scheduled', 'delayed');
+CREATE INDEX departures_unknown_time_index ON departures (id) WHERE is_departure_time_unknown;
 
 CREATE TABLE photos (
   id uuid PRIMARY KEY,

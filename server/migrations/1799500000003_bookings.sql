@@ -60,6 +60,7 @@ CREATE TABLE bookings (
   UNIQUE (profile_id, idempotency_key)
 );
 CREATE INDEX ON bookings (profile_id, created_at);
+CREATE INDEX ON bookings (profile_id, service_date);
 CREATE INDEX bookings_departure_index ON bookings (departure_id) WHERE departure_id IS NOT NULL;
 CREATE INDEX bookings_pickup_index ON bookings (service_date, tour_id) WHERE departure_id IS NULL;
 CREATE INDEX bookings_expiry_index ON bookings (expires_at) WHERE status = 'awaiting_payment';

@@ -1,5 +1,9 @@
 import {describe, expect, it} from 'vitest';
-import {insertTour, insertTraveller} from '../support/factories.js';
+import {
+  insertDeparture,
+  insertTour,
+  insertTraveller,
+} from '../support/factories.js';
 import {
   fetchItems,
   fetchPagedIds,
@@ -82,6 +86,18 @@ describe('Upcoming and Past', () => {
     expect(await countBySegment(traveller)).toEqual(IN_UPCOMING);
   });
 
+  it('keep a finished tour in Past while a voyage has an unknown time', async () => {
+    const {traveller, operator} = await createCardPaidBooking({
+      tour: await insertTour(),
+      serviceDate: '2027-01-12',
+    });
+    await readBody(postVoyageDelay(operator, await insertDeparture()));
+
+    testContext.clock.advanceTime(5, 'days');
+
+    expect(await countBySegment(traveller)).toEqual(IN_PAST);
+  });
+
   it('keep a booking with an unclaimed refund in Upcoming', async () => {
     const {traveller} = await createRefundableBooking();
 
@@ -130,6 +146,26 @@ describe('booking pagination', () => {
     });
 
     expect(pages).toEqual([[laterId], [earlierId]]);
+  });
+
+  it('sorts an expired booking on its serviceDate after its voyage moves', async () => {
+    const {traveller, operator, departure, booking} =
+      await createUnpaidBooking();
+    const [tourBookingId] = await bookTourDates(traveller, ['2027-01-13']);
+    await runExpiryAfter(31, 'minutes');
+    await readBody(
+      postVoyageDelay(operator, departure, {
+        departAt: '2027-01-14T09:00:00+07:00',
+        arriveAt: '2027-01-14T12:30:00+07:00',
+      }),
+    );
+
+    const pages = await fetchPagedIds(traveller, '/bookings', {
+      segment: 'past',
+      limit: 1,
+    });
+
+    expect(pages).toEqual([[tourBookingId], [booking.id]]);
   });
 
   it('returns each booking once when start times are equal', async () => {

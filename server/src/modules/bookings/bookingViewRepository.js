@@ -98,21 +98,29 @@ export async function selectBookingViews(db, bookingIds) {
   return views.map(camelizeChildRows);
 }
 
+// A voyage that moves leaves its cancelled and expired bookings on their service_date.
+// They sort on that date, so that the order by start_at agrees with the order by service_date.
+const START_ON_SERVICE_DATE = sql`
+  (service_date + (${TRIP_START} AT TIME ZONE INTERVAL '+07:00')::time)
+    AT TIME ZONE INTERVAL '+07:00'`;
+
 function selectBookingKeys(db, condition, direction, page) {
   return queryRows(
     db,
     sql`
       SELECT id, start_at FROM (
-        SELECT bookings.id, ${TRIP_START} AS start_at FROM ${BOOKINGS_WITH_TRIPS}
-        WHERE ${condition}) AS trips
-      WHERE ${buildPageClause('start_at, id', direction, page)}`,
+        SELECT bookings.id, service_date, ${START_ON_SERVICE_DATE} AS start_at
+        FROM ${BOOKINGS_WITH_TRIPS} WHERE ${condition}) AS trips
+      WHERE ${buildPageClause('service_date, start_at, id', direction, page)}`,
   );
 }
 
 /** True for an active booking whose trip is today or later, or waits for a new time. */
 export const buildOpenTripCondition = today => sql`(
   bookings.status NOT IN ('cancelled', 'expired')
-  AND (service_date >= ${today} OR departures.is_departure_time_unknown IS TRUE))`;
+  AND (service_date >= ${today} OR (
+    departure_id IS NOT NULL
+    AND departure_id = ANY(ARRAY(SELECT id FROM departures WHERE is_departure_time_unknown)))))`;
 
 /** Selects `{id, startAt}` for one page of a profile's bookings. */
 export function selectProfileBookingKeys(
@@ -120,10 +128,13 @@ export function selectProfileBookingKeys(
   {profileId, segment, today},
   page,
 ) {
+  // Inside an OR, ANY(ARRAY(...)) can use an index of bookings; IN, EXISTS and a join cannot.
   const isUpcoming = sql`(
     bookings.status = 'awaiting_payment'
     OR ${buildOpenTripCondition(today)}
-    OR EXISTS (SELECT FROM refunds WHERE booking_id = bookings.id AND status = 'unclaimed'))`;
+    OR bookings.id = ANY(ARRAY(
+      SELECT booking_id FROM refunds JOIN bookings ON bookings.id = booking_id
+      WHERE profile_id = ${profileId} AND refunds.status = 'unclaimed')))`;
   const isInSegment = segment
     ? sql`${isUpcoming} = ${segment === 'upcoming'}`
     : sql`true`;
