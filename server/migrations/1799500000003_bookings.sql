@@ -1,7 +1,5 @@
 -- Up Migration
 
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-
 -- Matches JavaScript's toISOString, whatever the session's time zone.
 CREATE FUNCTION format_timestamp(value timestamptz) RETURNS text LANGUAGE sql STABLE
   RETURN to_char(value AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
@@ -22,9 +20,47 @@ BEGIN
 END
 $$;
 
--- Drops case, Latin accents and every kind of apostrophe.
+-- Drops case, Latin accents and every kind of apostrophe, and leaves one space between words.
+-- Dashes and ASCII punctuation separate words.
 CREATE FUNCTION normalize_search_text(value text) RETURNS text LANGUAGE sql IMMUTABLE
-  RETURN regexp_replace(lower(normalize(value, NFKD)), '[''`\u2018\u2019\u02bc\u0300-\u036f]', '', 'g');
+  RETURN trim(regexp_replace(
+    regexp_replace(lower(normalize(value, NFKD)), '[''`\u2018\u2019\u02bc\u0300-\u036f]', '', 'g'),
+    '[ -/:-@[-_{-~\u2010-\u2015]+', ' ', 'g'));
+
+-- 'siti nur' gives {s, si, sit, siti, n, nu, nur}. A prefix has at most 20 characters.
+CREATE FUNCTION list_word_prefixes(search_text text) RETURNS text[] LANGUAGE plpgsql IMMUTABLE AS $$
+DECLARE
+  word text;
+  prefixes text[] := '{}';
+BEGIN
+  FOREACH word IN ARRAY string_to_array(search_text, ' ') LOOP
+    FOR prefix_length IN 1..least(length(word), 20) LOOP
+      prefixes := prefixes || left(word, prefix_length);
+    END LOOP;
+  END LOOP;
+  RETURN prefixes;
+END
+$$;
+
+-- Pairs the words' three-character prefixes: 'siti nur aini' gives {nur sit, ain sit, ain nur}.
+-- Two frequent words each match many rows of an index, but their pair matches few.
+CREATE FUNCTION list_prefix_pairs(search_text text) RETURNS text[] LANGUAGE plpgsql IMMUTABLE AS $$
+DECLARE
+  prefix text;
+  earlier_prefix text;
+  earlier_prefixes text[] := '{}';
+  pairs text[] := '{}';
+BEGIN
+  FOREACH prefix IN ARRAY string_to_array(search_text, ' ')::varchar(3)[] LOOP
+    CONTINUE WHEN length(prefix) < 3 OR prefix = ANY(earlier_prefixes);
+    FOREACH earlier_prefix IN ARRAY earlier_prefixes LOOP
+      pairs := pairs || (least(prefix, earlier_prefix) || ' ' || greatest(prefix, earlier_prefix));
+    END LOOP;
+    earlier_prefixes := earlier_prefixes || prefix;
+  END LOOP;
+  RETURN pairs;
+END
+$$;
 
 CREATE TABLE bookings (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -82,7 +118,11 @@ CREATE TABLE booking_passengers (
   phone text,
   PRIMARY KEY (booking_id, passenger_index)
 );
-CREATE INDEX ON booking_passengers USING gin (search_name gin_trgm_ops);
+-- The second column is a bucket of 2,000 passengers, so that a search can read only the newest.
+CREATE INDEX booking_passengers_name_index ON booking_passengers USING gin (
+  (list_word_prefixes(search_name) || list_prefix_pairs(search_name)),
+  (ARRAY[sequence_number / 2000])
+);
 CREATE INDEX ON booking_passengers (phone, sequence_number) WHERE phone IS NOT NULL;
 
 CREATE TABLE booking_status_history (
@@ -129,5 +169,6 @@ CREATE INDEX notifications_unread_index ON notifications (profile_id) WHERE read
 -- Down Migration
 
 DROP TABLE notifications, ticket_scans, tickets, booking_status_history, booking_passengers, bookings;
-DROP FUNCTION normalize_search_text, generate_booking_reference, format_timestamp;
+DROP FUNCTION list_prefix_pairs, list_word_prefixes, normalize_search_text;
+DROP FUNCTION generate_booking_reference, format_timestamp;
 DROP SEQUENCE booking_reference_sequence;

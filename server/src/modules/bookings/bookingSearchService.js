@@ -30,7 +30,8 @@ async function selectMatches(db, text) {
 
 /**
  * Finds the newest bookings that match what an operator typed.
- * @param {string} query A booking reference, a whole phone number or part of a passenger's name.
+ * @param {string} query A booking reference, a whole phone number, or words or word prefixes of
+ *   a passenger's name.
  */
 export async function searchBookings(context, query) {
   const matches = await selectMatches(context.db, requireLine(query, 'query'));
