@@ -3,9 +3,17 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../../Theme';
 
 /** The `header` of a screen whose title scrolls away. It keeps the light status bar readable. */
-export function StatusBarBackdrop() {
+export function StatusBarBackdrop({isTranslucent}) {
   const insets = useSafeAreaInsets();
-  return <View style={[styles.backdrop, {height: insets.top}]} />;
+  return (
+    <View
+      style={[
+        styles.backdrop,
+        isTranslucent && styles.translucent,
+        {height: insets.top},
+      ]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -17,4 +25,5 @@ const styles = StyleSheet.create({
     zIndex: 1,
     backgroundColor: colors.primaryDark,
   },
+  translucent: {backgroundColor: colors.scrim},
 });

@@ -35,12 +35,13 @@ export function PhotoHeader({listing: {photos, thumbnails}, title, onBack}) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const width = useSafeAreaFrame().width - insets.left - insets.right;
+  const photoSize = {width, height: PHOTO_HEIGHT + insets.top};
   const [pageIndex, setPageIndex] = useState(0);
   // The list has already put the first thumbnail in the image cache.
   const photoUrls = useIsOffline() ? thumbnails : photos;
 
   return (
-    <View style={[styles.header, {marginTop: insets.top - spacing.sm}]}>
+    <View style={styles.header}>
       <FlatList
         horizontal
         pagingEnabled
@@ -61,10 +62,10 @@ export function PhotoHeader({listing: {photos, thumbnails}, title, onBack}) {
               number: index + 1,
               total: photoUrls.length,
             })}
-            style={[styles.photo, {width}]}
+            style={photoSize}
           />
         )}
-        ListEmptyComponent={<RemoteImage style={[styles.photo, {width}]} />}
+        ListEmptyComponent={<RemoteImage style={photoSize} />}
         onScroll={({nativeEvent}) =>
           setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
@@ -78,16 +79,19 @@ export function PhotoHeader({listing: {photos, thumbnails}, title, onBack}) {
         icon="arrow-left"
         label={t('common.back')}
         onPress={() => onBack()}
-        style={styles.backButton}
+        style={[styles.backButton, {top: insets.top + spacing.sm}]}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {marginHorizontal: -spacing.lg, marginBottom: -spacing.lg},
-  photo: {height: PHOTO_HEIGHT},
-  backButton: {position: 'absolute', top: spacing.sm, left: spacing.lg},
+  header: {
+    marginHorizontal: -spacing.lg,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.lg,
+  },
+  backButton: {position: 'absolute', left: spacing.lg},
   edge: {
     position: 'absolute',
     left: 0,
