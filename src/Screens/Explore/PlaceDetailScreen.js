@@ -37,7 +37,7 @@ export function PlaceDetailScreen({navigation, route}) {
 
   return (
     <Screen
-      header={<StatusBarBackdrop />}
+      header={<StatusBarBackdrop isTranslucent />}
       footer={
         hasCoordinates(place) && (
           <>

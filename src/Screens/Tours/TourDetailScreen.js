@@ -48,7 +48,7 @@ export function TourDetailScreen({navigation, route: {params}}) {
 
   return (
     <Screen
-      header={<StatusBarBackdrop />}
+      header={<StatusBarBackdrop isTranslucent />}
       footer={
         <>
           <AvailabilityBanner availability={availability} pax={pax} />
