@@ -43,6 +43,14 @@ describe('ExploreScreen', () => {
     expect(screen.queryByText('Lake Kastoba')).toBeNull();
   });
 
+  it('finds a place by the label of its kind', async () => {
+    await renderExplore([buildPlace(), hotel]);
+
+    await searchGuide('hotel');
+
+    expect(screen.getByText('Pondok Nyiur')).toBeOnTheScreen();
+  });
+
   it('names the query when nothing matches', async () => {
     await renderExplore([buildPlace()]);
 

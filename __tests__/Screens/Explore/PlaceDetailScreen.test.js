@@ -7,7 +7,13 @@ const renderPlace = overrides =>
   renderApp({route: ['PlaceDetail', {place: buildPlace(overrides)}]});
 
 describe('PlaceDetailScreen', () => {
-  it('shows priceHint as the operator typed it', async () => {
+  it('formats a priceHint that is one amount for the current language', async () => {
+    await renderPlace({kind: 'hotel', priceHint: 'Rp280.000'});
+
+    expect(screen.getByText('Rp280,000')).toBeOnTheScreen();
+  });
+
+  it('shows any other priceHint as the operator typed it', async () => {
     await renderPlace({kind: 'hotel', priceHint: '250rb-an <nego>'});
 
     expect(screen.getByText('250rb-an <nego>')).toBeOnTheScreen();

@@ -2,11 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {formatDecimal} from '../../Services/currency';
 import {calculateDistanceKm, FERRY_PORT} from '../../Services/islandMap';
-import {hasCoordinates} from '../../Services/places';
+import {formatPriceHint, hasCoordinates} from '../../Services/places';
 import {Card} from '../Common/Card';
 import {LabeledValue} from '../Common/LabeledValue';
 
-/** The operator's price hint, as typed, and the distance to the ferry port. Nothing without either. */
+/** The operator's price hint and the distance to the ferry port. Nothing without either. */
 export function PlaceInfoCard({place}) {
   const {t} = useTranslation();
   if (!place.priceHint && !hasCoordinates(place)) {
@@ -17,7 +17,7 @@ export function PlaceInfoCard({place}) {
       {Boolean(place.priceHint) && (
         <LabeledValue
           label={t(`explore.priceLabels.${place.kind}`)}
-          value={place.priceHint}
+          value={formatPriceHint(place.priceHint)}
           style={styles.item}
         />
       )}

@@ -14,10 +14,12 @@ import {SearchField} from '../../Components/Forms/SearchField';
 import {useResource} from '../../Hooks/useResource';
 import {getLocalizedField} from '../../Localization/i18n';
 import {listPlaces} from '../../Services/Api/placesApi';
-import {filterPlacesByKind, searchPlaces} from '../../Services/places';
+import {
+  filterPlacesByKind,
+  PLACE_KINDS,
+  searchPlaces,
+} from '../../Services/places';
 import {spacing} from '../../Theme';
-
-const PLACE_KINDS = ['destination', 'culinary', 'hotel'];
 
 /**
  * The island guide by kind, and a search over every kind that runs on the phone.
@@ -96,6 +98,8 @@ export function ExploreScreen({navigation, route: {params}}) {
             : filterPlacesByKind(allPlaces, kind)
         }
         initialNumToRender={4}
+        // The default of 21 screens downloads about 30 thumbnails before the first scroll.
+        windowSize={5}
         skeleton={<ListingListSkeleton />}
         empty={emptyMessage}
         renderItem={place => (
