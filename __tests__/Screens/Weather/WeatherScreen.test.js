@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildForecast, buildPeriod} from '../../support/guideBuilders';
 import {advanceTime, api, renderApp, user} from '../../support/renderApp';
 
@@ -12,7 +12,7 @@ function renderWeather(items) {
 async function restartOffline(adapters, time) {
   await advanceTime(1_000);
   api.onGet('/weather').networkError();
-  adapters.network.setConnected(false);
+  act(() => adapters.network.setConnected(false));
   jest.setSystemTime(new Date(time));
   await renderApp({route, adapters});
 }
@@ -29,6 +29,14 @@ describe('WeatherScreen', () => {
     expect(
       screen.getByText('Partly cloudy · wind 7 kt from the west'),
     ).toBeOnTheScreen();
+  });
+
+  it('shows the current date and time in WIB', async () => {
+    jest.setSystemTime(new Date('2027-01-10T17:05:00Z'));
+
+    await renderWeather(buildForecast());
+
+    expect(screen.getByText('Mon 11 Jan · 00:05 WIB')).toBeOnTheScreen();
   });
 
   it('shows the source and fetchedAt', async () => {
@@ -56,8 +64,8 @@ describe('WeatherScreen', () => {
 
     await user.press(screen.getByText('Tomorrow'));
 
-    expect(screen.getByText('Sun 19:00–01:00')).toBeOnTheScreen();
-    expect(screen.getByText('13:00–19:00')).toBeOnTheScreen();
+    expect(screen.getByText('Sun 19:00–01:00 WIB')).toBeOnTheScreen();
+    expect(screen.getByText('13:00–19:00 WIB')).toBeOnTheScreen();
   });
 
   it('shows the forecast of the selected area', async () => {

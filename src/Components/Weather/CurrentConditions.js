@@ -12,6 +12,13 @@ import {WeatherIcon} from './WeatherIcon';
 
 const UNKNOWN_HEIGHT = '– m';
 
+function getMissingMessageKey({data, error}) {
+  if (error) {
+    return 'weather.missing.failed.message';
+  }
+  return data ? 'weather.noCurrentForecast' : 'weather.missing.loading.title';
+}
+
 /** The waves, weather and wind of the period that contains now, for the dark header. */
 export function CurrentConditions({
   forecast: {data, error, periods, now, summarizeRange},
@@ -22,10 +29,6 @@ export function CurrentConditions({
   const seaState =
     period &&
     getSeaState(summarizeRange({startTime: now, endTime: period.validTo}));
-  const missingKey =
-    data || error
-      ? 'weather.noCurrentForecast'
-      : 'weather.missing.loading.title';
 
   return (
     <Column style={styles.conditions}>
@@ -51,7 +54,9 @@ export function CurrentConditions({
       <Row gap="sm">
         <Column isFlexible>
           <AppText color="textOnDark">
-            {period ? formatConditions(period) : t(missingKey)}
+            {period
+              ? formatConditions(period)
+              : t(getMissingMessageKey({data, error}))}
           </AppText>
         </Column>
         {period && seaState !== 'none' && (

@@ -24,7 +24,7 @@ const ICON_SIZE = 28;
 // A period that began on the previous evening carries its weekday.
 function formatPeriodTimes({validFrom, validTo}, date) {
   const startPattern = getWibDate(validFrom) === date ? 'HH:mm' : 'ddd HH:mm';
-  return `${formatInWib(validFrom, startPattern)}–${formatTime(validTo)}`;
+  return `${formatInWib(validFrom, startPattern)}–${formatTime(validTo)} WIB`;
 }
 
 function ConditionsRow({title, titleVariant, conditions, note, trailing}) {

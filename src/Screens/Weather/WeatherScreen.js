@@ -10,6 +10,7 @@ import {
   ForecastSkeleton,
 } from '../../Components/Weather/ForecastDetails';
 import {useSeaForecast} from '../../Hooks/useSeaForecast';
+import {formatTimestamp} from '../../Services/dateTime';
 
 // BMKG's area codes contain dots, which i18next reads as nesting.
 const AREA_NAME_KEYS = {
@@ -31,7 +32,10 @@ export function WeatherScreen({navigation}) {
   return (
     <Screen
       header={
-        <ScreenHeader title={t('weather.title')} onBack={navigation.goBack}>
+        <ScreenHeader
+          title={t('weather.title')}
+          subtitle={formatTimestamp(forecast.now)}
+          onBack={navigation.goBack}>
           <CurrentConditions
             forecast={forecast}
             areaName={t(AREA_NAME_KEYS[selectedArea])}
