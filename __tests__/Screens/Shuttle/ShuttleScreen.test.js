@@ -85,6 +85,17 @@ describe('ShuttleScreen', () => {
     expect(screen.getByText(/11 Jan 01:15 or later/)).toBeOnTheScreen();
   });
 
+  it('proposes tomorrow once the earliest pickup has passed midnight', async () => {
+    jest.setSystemTime(new Date('2027-01-10T20:54:30+07:00'));
+    await renderWithZone({});
+    await advanceTime(60_000);
+
+    await user.press(getButton('Pickup date and time: Choose'));
+    await user.press(getButton('Done'));
+
+    expect(screen.getByText('Tomorrow, 00:00 WIB')).toBeOnTheScreen();
+  });
+
   it('shows the missing fields on Continue', async () => {
     await renderWithZone({});
 

@@ -15,6 +15,9 @@ export function PickupField({value, leadTime, error, onChange, ...props}) {
   const {t} = useTranslation();
   const {now, leadTimeHours} = leadTime;
   const earliestTime = getEarliestPickupTime(leadTime);
+  const minDate = getWibDate(earliestTime);
+  // minDate can pass value.date while the screen is open.
+  const selectedDate = value.date > minDate ? value.date : minDate;
   const leadTimeMessage = t('shuttle.leadTime', {
     hours: leadTimeHours,
     time: formatRecentTime(earliestTime, now),
@@ -32,12 +35,12 @@ export function PickupField({value, leadTime, error, onChange, ...props}) {
       hint={value.timeOfDay === '' && leadTimeMessage}
       error={isPickupTooSoon(value, leadTime) ? leadTimeMessage : error}
       value={value.timeOfDay || formatTime(earliestTime)}
-      onChange={timeOfDay => onChange({...value, timeOfDay})}
+      onChange={timeOfDay => onChange({date: selectedDate, timeOfDay})}
       {...props}>
       <IconText icon="information-outline" text={leadTimeMessage} />
       <DateStrip
-        value={value.date}
-        minDate={getWibDate(now)}
+        value={selectedDate}
+        minDate={minDate}
         onChange={date => onChange({...value, date})}
       />
     </TimeField>
