@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildProfile} from '../../support/builders';
 import {PICKED_IMAGE} from '../../support/fakeAdapters';
+import {pressButton} from '../../support/interactions';
 import {
   advanceTime,
   api,
@@ -46,6 +47,30 @@ describe('EditProfileScreen', () => {
     await user.press(screen.getByRole('button', {name: 'Back'}));
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('shows the new profile after a 401 and a sign-in as someone else', async () => {
+    const otherProfile = buildProfile({id: 'profile-2', name: 'Ahmad Fauzi'});
+    api.onPatch('/me').replyOnce(401, {code: 'unauthenticated', params: {}});
+    api
+      .onPost('/auth/request-code')
+      .reply(200, {phone: otherProfile.phone, resendAfterSeconds: 60});
+    api
+      .onPost('/auth/verify')
+      .reply(200, {token: 'new-token', profile: otherProfile});
+    await renderScreen();
+    await pressButton('Save');
+    await pressButton('Send code');
+
+    fireEvent.changeText(
+      await screen.findByLabelText('Six-digit code'),
+      '123456',
+    );
+    await advanceTime(100);
+
+    expect(screen.getByLabelText('Your name')).toHaveDisplayValue(
+      'Ahmad Fauzi',
+    );
   });
 
   it('does not upload a photo larger than maxImageBytes', async () => {

@@ -8,14 +8,14 @@ import {Icon} from '../Common/Icon';
 export function Avatar({profile, size = 64}) {
   return (
     <View aria-hidden style={[styles.circle, {width: size, height: size}]}>
-      {profile?.name ? (
+      {profile.name ? (
         <AppText variant="title" color="primaryDark" maxFontSizeMultiplier={1}>
           {getInitials(profile.name)}
         </AppText>
       ) : (
         <Icon name="account-outline" size={size / 2} color="primaryDark" />
       )}
-      {Boolean(profile?.photoUrl) && (
+      {Boolean(profile.photoUrl) && (
         <Image
           source={{uri: profile.photoUrl}}
           style={StyleSheet.absoluteFill}

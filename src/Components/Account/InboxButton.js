@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-
 import {usePagedResource} from '../../Hooks/useResource';
 import {listNotifications} from '../../Services/Api/notificationsApi';
 import {colors, radii, spacing} from '../../Theme';

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useIsOffline} from '../../Hooks/useIsOffline';
 import {
   useDeleteProfilePhotoMutation,
   useUploadProfilePhotoMutation,
@@ -16,6 +17,7 @@ import {Avatar} from './Avatar';
 /** The profile photo. A picked image is uploaded at once. */
 export function ProfilePhotoCard({profile}) {
   const {t} = useTranslation();
+  const isOffline = useIsOffline();
   const [progress, setProgress] = useState(0);
   const [uploadPhoto, upload] = useUploadProfilePhotoMutation();
   const [deletePhoto, deletion] = useDeleteProfilePhotoMutation();
@@ -34,6 +36,7 @@ export function ProfilePhotoCard({profile}) {
             isCompact
             variant="dangerText"
             title={t('account.removePhoto')}
+            isDisabled={isOffline}
             isLoading={deletion.isLoading}
             onPress={() => deletePhoto()}
           />

@@ -18,12 +18,10 @@ import {selectProfile} from '../../Reducers/sessionSlice';
 import {useUpdateProfileMutation} from '../../Services/Api/profileApi';
 import {formatPhone} from '../../Services/phone';
 
-/** Changes the profile's photo and name. */
-export function EditProfileScreen({navigation}) {
+function ProfileForm({navigation, profile}) {
   const {t} = useTranslation();
   const showToast = useToast();
   const isOffline = useIsOffline();
-  const profile = useSelector(selectProfile);
   const [updateProfile, {isLoading, error}] = useUpdateProfileMutation();
   const {control, handleSubmit, formState} = useForm({
     defaultValues: {name: profile.name},
@@ -72,5 +70,16 @@ export function EditProfileScreen({navigation}) {
       </ScrollContent>
       <DiscardGuard isDirty={formState.isDirty} />
     </Screen>
+  );
+}
+
+/** Changes the profile's photo and name. */
+export function EditProfileScreen({navigation}) {
+  const profile = useSelector(selectProfile);
+  // After a 401, a sign-in with another phone clears and then replaces the profile.
+  return (
+    profile && (
+      <ProfileForm key={profile.id} navigation={navigation} profile={profile} />
+    )
   );
 }
