@@ -48,7 +48,7 @@ function NextTripCard({booking, now, onOpenBooking}) {
         )}
       </CardSection>
       <Row isWrapping style={styles.footer}>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" style={styles.details}>
           {joinDetails(trip.vesselOrFlightNo, formatPartySize(booking))}
         </AppText>
         <Row gap="xs" style={styles.action}>
@@ -132,5 +132,6 @@ export function NextTripSection({
 
 const styles = StyleSheet.create({
   footer: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+  details: {flex: 1, minWidth: '40%'},
   action: {marginLeft: 'auto'},
 });
