@@ -44,8 +44,14 @@ test('account with a long name and denied permissions', async ({
   await captureScreen('inbox-empty');
   await app.openScreen('EditProfile');
   await captureScreen('account-profile');
+  await app.disconnectNetwork();
+  await captureScreen('account-profile-offline');
+  await app.restoreNetwork();
   await app.getButton(t('imagePicker.camera')).click();
   await captureScreen('account-profile-camera-denied');
+  await app.failRequests('/me');
+  await app.getButton(t('common.save')).click();
+  await captureScreen('account-profile-error');
 });
 
 test('inbox and deletion', async ({
@@ -72,4 +78,11 @@ test('inbox and deletion', async ({
   await captureScreen('account-deletion');
   await app.getButton(t('account.deletion.action')).click();
   await captureScreen('account-deletion-confirm');
+
+  await app.disconnectNetwork();
+  await app.restartApp();
+  await openScreen();
+  await captureScreen('inbox-offline');
+  await app.openScreen('DeleteAccount');
+  await captureScreen('account-deletion-offline');
 });

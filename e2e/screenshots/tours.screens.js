@@ -30,9 +30,17 @@ test('tours', async ({app, t, captureScreen}) => {
   await captureScreen('tour-full');
   await app.getText(/^(Local guide|Pemandu lokal)$/).scrollIntoViewIfNeeded();
   await captureScreen('tour-itinerary');
+  await app.stallRequests('/tours/');
+  await app.getByRole('radio', /15 Jan 2027/).click();
+  await captureScreen('tour-availability-loading');
+  await app.failRequests('/tours/');
+  await app.getByRole('radio', /14 Jan 2027/).click();
+  await captureScreen('tour-availability-error');
   await app.disconnectNetwork();
   await app.getByRole('radio', /13 Jan 2027/).click();
   await captureScreen('tour-offline');
+  await app.getButton(t('common.back')).click();
+  await captureScreen('tour-list-offline');
 });
 
 test('tour states', async ({app, captureScreen, captureRequestStates}) => {
