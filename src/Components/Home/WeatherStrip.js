@@ -60,7 +60,9 @@ export function WeatherStrip({forecast, onPress}) {
           {joinDetails(formatConditions(summary), SOURCE_NAME)}
         </AppText>
       </Column>
-      <Icon name="chevron-right" size={22} color="textSecondary" />
+      {!isNarrow && (
+        <Icon name="chevron-right" size={22} color="textSecondary" />
+      )}
     </Card>
   );
 }
