@@ -57,10 +57,13 @@ test('account with a long name and denied permissions', async ({
 test('inbox and deletion', async ({
   app,
   t,
+  locale,
   captureScreen,
   captureRequestStates,
 }) => {
-  const {traveller} = await createRefundableBooking();
+  // The server composes each notification in the profile's language.
+  const traveller = await insertTraveller({language: locale});
+  await createRefundableBooking({traveller});
   await createConfirmedBooking({
     traveller,
     departure: await insertDeparture({departAt: '2027-01-16T02:00:00Z'}),
