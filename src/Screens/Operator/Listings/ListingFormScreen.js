@@ -82,8 +82,11 @@ export function ListingFormScreen({navigation, route}) {
     });
     if (result.error) {
       showRefusal(result.error);
-    } else {
-      showToast(t(values.active ? 'listings.saved' : 'listings.savedHidden'));
+      return;
+    }
+    showToast(t(values.active ? 'listings.saved' : 'listings.savedHidden'));
+    // The reply can arrive after the operator has left the form.
+    if (navigation.isFocused()) {
       navigation.popTo('Listings', {category: values.kind ?? category});
     }
   }

@@ -1,9 +1,9 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from '../../../Components/Common/ConfirmDialog';
-import {useToast} from '../../../Components/Common/Toast';
 import {EffectBanner} from '../../../Components/Operator/Schedules/EffectBanner';
 import {ReasonFields} from '../../../Components/Operator/Schedules/ReasonFields';
+import {useReturnOnSuccess} from '../../../Hooks/useReturnOnSuccess';
 import {
   useCancelVoyageMutation,
   useFetchLatestVoyageMutation,
@@ -18,12 +18,12 @@ import {
 import {ScheduleFormFrame} from './ScheduleFormFrame';
 
 /** Cancels a voyage, after a dialog with the bookings and money affected. Route params: `{voyage}`. */
-export function CancelVoyageScreen({navigation, route}) {
+export function CancelVoyageScreen({route}) {
   const {t} = useTranslation();
-  const showToast = useToast();
   const {voyage} = route.params;
   const [fetchVoyage, latestVoyage] = useFetchLatestVoyageMutation();
   const [cancelVoyage, cancellation] = useCancelVoyageMutation();
+  useReturnOnSuccess(cancellation.isSuccess, t('schedules.cancel.done'));
   // The note of an earlier delay does not describe a cancellation.
   const form = useForm({
     mode: 'onTouched',
@@ -31,21 +31,18 @@ export function CancelVoyageScreen({navigation, route}) {
   });
 
   function closeDialog() {
-    latestVoyage.reset();
-    cancellation.reset();
+    // Closing would suggest that a request in flight was withdrawn.
+    if (!cancellation.isLoading) {
+      latestVoyage.reset();
+      cancellation.reset();
+    }
   }
 
-  async function handleConfirm() {
-    const {data} = await cancelVoyage({
+  const handleConfirm = () =>
+    cancelVoyage({
       departureId: latestVoyage.data.classes[0].departureId,
       ...form.getValues(),
     });
-    if (data) {
-      closeDialog();
-      showToast(t('schedules.cancel.done'));
-      navigation.popTo('Voyage', {voyageId: voyage.id});
-    }
-  }
 
   return (
     <ScheduleFormFrame
@@ -57,7 +54,7 @@ export function CancelVoyageScreen({navigation, route}) {
       onSubmit={() => fetchVoyage(voyage.id)}>
       <EffectBanner voyage={voyage} message={t('schedules.cancel.effect')} />
       <ReasonFields control={form.control} />
-      {latestVoyage.isSuccess && (
+      {latestVoyage.isSuccess && !cancellation.isSuccess && (
         <ConfirmDialog
           title={t('schedules.cancel.dialogTitle', {
             voyage: formatVoyageTitle(latestVoyage.data),

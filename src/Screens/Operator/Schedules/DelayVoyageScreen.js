@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../../Components/Common/Card';
 import {IconText} from '../../../Components/Common/IconText';
 import {SegmentedControl} from '../../../Components/Common/SegmentedControl';
-import {useToast} from '../../../Components/Common/Toast';
 import {FormField} from '../../../Components/Forms/FormField';
 import {DepartureFields} from '../../../Components/Operator/Schedules/DepartureFields';
 import {EffectBanner} from '../../../Components/Operator/Schedules/EffectBanner';
 import {ReasonFields} from '../../../Components/Operator/Schedules/ReasonFields';
+import {useReturnOnSuccess} from '../../../Hooks/useReturnOnSuccess';
 import {useServerNow} from '../../../Hooks/useServerNow';
 import {useDelayVoyageMutation} from '../../../Services/Api/voyagesApi';
 import {formatDateTime, getWibDate, isBefore} from '../../../Services/dateTime';
@@ -20,13 +20,13 @@ import {formatVoyageSubtitle} from '../../../Services/voyages';
 import {ScheduleFormFrame} from './ScheduleFormFrame';
 
 /** Delays a voyage to a new time or until further notice, or changes its delay. Route params: `{voyage}`. */
-export function DelayVoyageScreen({navigation, route}) {
+export function DelayVoyageScreen({route}) {
   const {t} = useTranslation();
-  const showToast = useToast();
   const today = getWibDate(useServerNow());
   const {voyage} = route.params;
   const voyageDate = getWibDate(voyage.departAt);
-  const [delayVoyage, {error}] = useDelayVoyageMutation();
+  const [delayVoyage, {error, isSuccess}] = useDelayVoyageMutation();
+  useReturnOnSuccess(isSuccess, t('schedules.delay.done'));
   const form = useForm({
     mode: 'onTouched',
     defaultValues: {
@@ -44,18 +44,13 @@ export function DelayVoyageScreen({navigation, route}) {
     isBefore(voyage.departAt, departAt) ||
     t('schedules.delay.notLater', {time: formatDateTime(voyage.departAt)});
 
-  async function handleSubmit(values) {
-    const {data} = await delayVoyage({
+  const handleSubmit = values =>
+    delayVoyage({
       voyageId: voyage.id,
       statusReason: values.statusReason,
       statusNote: values.statusNote,
       departAt: isTimeUnknown ? undefined : getDepartAt(values),
     });
-    if (data) {
-      showToast(t('schedules.delay.done'));
-      navigation.popTo('Voyage', {voyageId: voyage.id});
-    }
-  }
 
   return (
     <ScheduleFormFrame

@@ -2,10 +2,10 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ConfirmDialog} from '../../../Components/Common/ConfirmDialog';
-import {useToast} from '../../../Components/Common/Toast';
 import {ClassFields} from '../../../Components/Operator/Schedules/ClassFields';
 import {RouteFields} from '../../../Components/Operator/Schedules/RouteFields';
 import {TimeFields} from '../../../Components/Operator/Schedules/TimeFields';
+import {useReturnOnSuccess} from '../../../Hooks/useReturnOnSuccess';
 import {
   useFetchLatestVoyageMutation,
   useUpdateVoyageMutation,
@@ -19,26 +19,19 @@ import {formatVoyageSubtitle} from '../../../Services/voyages';
 import {ScheduleFormFrame} from './ScheduleFormFrame';
 
 /** Edits one voyage, and asks first when that notifies travellers. Route params: `{voyage}`. */
-export function EditVoyageScreen({navigation, route}) {
+export function EditVoyageScreen({route}) {
   const {t} = useTranslation();
-  const showToast = useToast();
   const {voyage} = route.params;
   const [fetchVoyage, latestVoyage] = useFetchLatestVoyageMutation();
   const [updateVoyage, update] = useUpdateVoyageMutation();
+  useReturnOnSuccess(update.isSuccess, t('schedules.edit.done'));
   const [unconfirmedInput, setUnconfirmedInput] = useState(null);
   const form = useForm({
     mode: 'onTouched',
     defaultValues: buildVoyageValues(voyage),
   });
 
-  async function saveVoyage(input) {
-    const {data} = await updateVoyage({voyageId: voyage.id, ...input});
-    if (data) {
-      setUnconfirmedInput(null);
-      showToast(t('schedules.edit.done'));
-      navigation.popTo('Voyage', {voyageId: voyage.id});
-    }
-  }
+  const saveVoyage = input => updateVoyage({voyageId: voyage.id, ...input});
 
   async function handleSubmit(values) {
     update.reset();
@@ -65,7 +58,7 @@ export function EditVoyageScreen({navigation, route}) {
       <RouteFields form={form} />
       <TimeFields form={form} savedDepartAt={voyage.departAt} />
       <ClassFields form={form} savedClasses={voyage.classes} />
-      {unconfirmedInput && (
+      {unconfirmedInput && !update.isSuccess && (
         <ConfirmDialog
           variant="primary"
           title={t('schedules.edit.dialogTitle')}

@@ -43,7 +43,8 @@ export function NewScheduleScreen({navigation, route}) {
 
   async function saveSchedule(schedule) {
     const {data} = await createSchedule(schedule);
-    if (data) {
+    // The reply can arrive after the operator has left the form.
+    if (data && navigation.isFocused()) {
       closePreview();
       showToast(
         t('schedules.create.done', {count: groupByVoyage(data.items).length}),

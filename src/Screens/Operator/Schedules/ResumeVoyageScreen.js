@@ -1,9 +1,9 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../Components/Common/Card';
-import {useToast} from '../../../Components/Common/Toast';
 import {DepartureFields} from '../../../Components/Operator/Schedules/DepartureFields';
 import {EffectBanner} from '../../../Components/Operator/Schedules/EffectBanner';
+import {useReturnOnSuccess} from '../../../Hooks/useReturnOnSuccess';
 import {useServerNow} from '../../../Hooks/useServerNow';
 import {useResumeVoyageMutation} from '../../../Services/Api/voyagesApi';
 import {getWibDate, isBefore} from '../../../Services/dateTime';
@@ -12,28 +12,23 @@ import {formatVoyageSubtitle} from '../../../Services/voyages';
 import {ScheduleFormFrame} from './ScheduleFormFrame';
 
 /** Returns a delayed voyage to `scheduled`, at a time that is still ahead. Route params: `{voyage}`. */
-export function ResumeVoyageScreen({navigation, route}) {
+export function ResumeVoyageScreen({route}) {
   const {t} = useTranslation();
-  const showToast = useToast();
   const now = useServerNow();
   const today = getWibDate(now);
   const {voyage} = route.params;
-  const [resumeVoyage, {error}] = useResumeVoyageMutation();
+  const [resumeVoyage, {error, isSuccess}] = useResumeVoyageMutation();
+  useReturnOnSuccess(isSuccess, t('schedules.resume.done'));
   const form = useForm({
     mode: 'onTouched',
     defaultValues: buildNewTimeValues(voyage, today),
   });
 
-  async function handleSubmit(values) {
-    const {data} = await resumeVoyage({
+  const handleSubmit = values =>
+    resumeVoyage({
       voyageId: voyage.id,
       departAt: getDepartAt(values),
     });
-    if (data) {
-      showToast(t('schedules.resume.done'));
-      navigation.popTo('Voyage', {voyageId: voyage.id});
-    }
-  }
 
   return (
     <ScheduleFormFrame

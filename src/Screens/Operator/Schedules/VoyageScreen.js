@@ -4,10 +4,10 @@ import {ListRow} from '../../../Components/Common/ListRow';
 import {MenuSection} from '../../../Components/Common/MenuSection';
 import {ResourceView} from '../../../Components/Common/ResourceView';
 import {Screen} from '../../../Components/Common/Screen';
-import {useToast} from '../../../Components/Common/Toast';
 import {DeleteVoyageDialog} from '../../../Components/Operator/Schedules/DeleteVoyageDialog';
 import {ScheduleCard} from '../../../Components/Operator/Schedules/ScheduleCard';
 import {useResource} from '../../../Hooks/useResource';
+import {useReturnOnSuccess} from '../../../Hooks/useReturnOnSuccess';
 import {getVoyage} from '../../../Services/Api/voyagesApi';
 import {addDays, getWibDate} from '../../../Services/dateTime';
 import {
@@ -28,10 +28,11 @@ const ACTION_STYLES = {
 /** One voyage, and everything that an operator can do with it. Route params: `{voyageId}`. */
 export function VoyageScreen({navigation, route}) {
   const {t} = useTranslation();
-  const showToast = useToast();
   const {voyageId} = route.params;
   const voyageResource = useResource(getVoyage, voyageId);
   const [isDeleting, setIsDeleting] = useState(false);
+  const [isDeleted, setIsDeleted] = useState(false);
+  useReturnOnSuccess(isDeleted, t('schedules.delete.done'));
 
   const actionHandlers = {
     edit: voyage => navigation.navigate('EditVoyage', {voyage}),
@@ -45,12 +46,6 @@ export function VoyageScreen({navigation, route}) {
     cancel: voyage => navigation.navigate('CancelVoyage', {voyage}),
     delete: () => setIsDeleting(true),
   };
-
-  function handleDeleted() {
-    setIsDeleting(false);
-    showToast(t('schedules.delete.done'));
-    navigation.goBack();
-  }
 
   return (
     <Screen
@@ -88,10 +83,10 @@ export function VoyageScreen({navigation, route}) {
                 />
               ))}
             </MenuSection>
-            {isDeleting && (
+            {isDeleting && !isDeleted && (
               <DeleteVoyageDialog
                 voyage={voyage}
-                onDeleted={handleDeleted}
+                onDeleted={() => setIsDeleted(true)}
                 onClose={() => setIsDeleting(false)}
               />
             )}
