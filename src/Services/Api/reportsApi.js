@@ -21,5 +21,4 @@ const reportsApi = baseApi.injectEndpoints({
   }),
 });
 
-export const {getSalesReport} = reportsApi.endpoints;
-export const {useCreateSalesExportMutation} = reportsApi;
+export const {getSalesReport, createSalesExport} = reportsApi.endpoints;

@@ -107,11 +107,11 @@ const voyagesApi = baseApi.injectEndpoints({
   }),
 });
 
-export const {listVoyages, getVoyage, getManifest} = voyagesApi.endpoints;
+export const {listVoyages, getVoyage, getManifest, createManifestExport} =
+  voyagesApi.endpoints;
 
 export const {
   useFetchLatestVoyageMutation,
-  useCreateManifestExportMutation,
   usePreviewScheduleMutation,
   useCreateScheduleMutation,
   useUpdateVoyageMutation,

@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Linking, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {useExport} from '../../../Hooks/useExport';
 import {useIsOffline} from '../../../Hooks/useIsOffline';
-import {useCreateManifestExportMutation} from '../../../Services/Api/voyagesApi';
+import {createManifestExport} from '../../../Services/Api/voyagesApi';
 import {countManifestPax} from '../../../Services/manifest';
 import {AppText} from '../../Common/AppText';
 import {Button} from '../../Common/Button';
@@ -14,14 +15,10 @@ import {CheckInProgress} from './CheckInProgress';
 export function ManifestSummary({voyageId, entries}) {
   const {t} = useTranslation();
   const isOffline = useIsOffline();
-  const [createExport, {isLoading, error}] = useCreateManifestExportMutation();
-
-  async function exportManifest() {
-    const {data} = await createExport(voyageId);
-    if (data) {
-      Linking.openURL(data.url);
-    }
-  }
+  const {startExport, isExporting, error} = useExport(
+    createManifestExport,
+    voyageId,
+  );
 
   return (
     <Card>
@@ -36,12 +33,12 @@ export function ManifestSummary({voyageId, entries}) {
           variant="secondary"
           icon="tray-arrow-down"
           title={t('manifest.export')}
-          isLoading={isLoading}
+          isLoading={isExporting}
           isDisabled={isOffline}
-          onPress={exportManifest}
+          onPress={startExport}
         />
       </Row>
-      <ErrorBanner error={error} onRetry={exportManifest} />
+      <ErrorBanner error={error} onRetry={startExport} />
     </Card>
   );
 }

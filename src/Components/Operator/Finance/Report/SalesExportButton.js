@@ -1,27 +1,20 @@
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
-import {useExclusiveAction} from '../../../../Hooks/useExclusiveAction';
+import {useExport} from '../../../../Hooks/useExport';
 import {useIsOffline} from '../../../../Hooks/useIsOffline';
-import {useCreateSalesExportMutation} from '../../../../Services/Api/reportsApi';
+import {createSalesExport} from '../../../../Services/Api/reportsApi';
 import {Button} from '../../../Common/Button';
 import {ErrorBanner} from '../../../Common/ErrorBanner';
 import {OfflineReason} from '../../../Common/OfflineReason';
 
-/** Downloads the report of `range` as an XLSX file, through the phone's browser. */
+/** Downloads the report of `range` as an XLSX file. */
 export function SalesExportButton({range}) {
   const {t} = useTranslation();
   const isOffline = useIsOffline();
-  const [createExport, {error}] = useCreateSalesExportMutation();
-  const [exportReport, isExporting] = useExclusiveAction(async () => {
-    const {data} = await createExport(range);
-    if (data) {
-      await Linking.openURL(data.url);
-    }
-  });
+  const {startExport, isExporting, error} = useExport(createSalesExport, range);
 
   return (
     <>
-      <ErrorBanner error={error} onRetry={exportReport} />
+      <ErrorBanner error={error} onRetry={startExport} />
       <OfflineReason />
       <Button
         isCompact
@@ -30,7 +23,7 @@ export function SalesExportButton({range}) {
         title={t('finance.report.export')}
         isLoading={isExporting}
         isDisabled={isOffline}
-        onPress={exportReport}
+        onPress={startExport}
       />
     </>
   );
