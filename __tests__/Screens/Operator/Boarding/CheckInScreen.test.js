@@ -4,7 +4,13 @@ import {navigationRef} from '../../../../src/Navigators/navigationRef';
 import {createFakeAdapters} from '../../../support/fakeAdapters';
 import {pressButton} from '../../../support/interactions';
 import {renderOperatorScreen} from '../../../support/operatorActions';
-import {advanceTime, api, getRequests, user} from '../../../support/renderApp';
+import {
+  advanceTime,
+  api,
+  getCurrentRoute,
+  getRequests,
+  user,
+} from '../../../support/renderApp';
 import {buildScannedTicket} from '../../../support/voyageBuilders';
 
 const CODE = '7KQ4M9XD2H';
@@ -127,6 +133,17 @@ describe('CheckInScreen', () => {
     await pressButton('Type a ticket code');
 
     expect(screen.getByLabelText('Ticket code')).toHaveDisplayValue(CODE);
+  });
+
+  it('opens the manifest of the selected voyage', async () => {
+    await renderOperatorScreen('CheckIn', {voyageId: 'voyage-1'});
+
+    await pressButton('Manifest');
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'Manifest',
+      params: {voyageId: 'voyage-1'},
+    });
   });
 
   it('turns the torch on', async () => {

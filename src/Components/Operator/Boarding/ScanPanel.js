@@ -6,7 +6,8 @@ import {formatApiError, isRetryable} from '../../../Services/errorMessage';
 import {colors, radii, spacing} from '../../../Theme';
 import {Banner} from '../../Common/Banner';
 import {Button} from '../../Common/Button';
-import {Column} from '../../Common/Layout';
+import {IconButton} from '../../Common/IconButton';
+import {Column, Row} from '../../Common/Layout';
 import {OfflineReason} from '../../Common/OfflineReason';
 import {CheckInResult} from './CheckInResult';
 import {ResultBanner} from './ResultBanner';
@@ -41,8 +42,8 @@ function ScanStatus({checkIn: {outcome, isChecking, retryScan}}) {
   return <CheckInResult outcome={outcome} />;
 }
 
-/** The white panel under the viewfinder: the latest scan of `useCheckIn`, and the typed alternative. */
-export function ScanPanel({checkIn, onTypeCode}) {
+/** The white panel under the viewfinder: the latest scan of `useCheckIn`, and the alternatives to scanning. */
+export function ScanPanel({checkIn, onTypeCode, onOpenManifest}) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
@@ -57,13 +58,24 @@ export function ScanPanel({checkIn, onTypeCode}) {
         <ScanStatus checkIn={checkIn} />
       </ScrollView>
       <OfflineReason />
-      <Button
-        variant="secondary"
-        icon="keyboard-outline"
-        title={t('checkIn.code.title')}
-        isDisabled={isOffline || checkIn.isChecking}
-        onPress={onTypeCode}
-      />
+      <Row gap="sm">
+        <Button
+          variant="secondary"
+          icon="keyboard-outline"
+          title={t('checkIn.code.title')}
+          isDisabled={isOffline || checkIn.isChecking}
+          onPress={onTypeCode}
+          style={styles.typeButton}
+        />
+        {onOpenManifest && (
+          <IconButton
+            variant="tonal"
+            icon="account-search-outline"
+            label={t('manifest.title')}
+            onPress={onOpenManifest}
+          />
+        )}
+      </Row>
     </Column>
   );
 }
@@ -76,4 +88,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  typeButton: {flex: 1},
 });

@@ -97,7 +97,13 @@ export function CheckInScreen({navigation, route}) {
           onRetry={cameraAccess.requestAccess}
         />
       )}
-      <ScanPanel checkIn={checkIn} onTypeCode={() => setIsTyping(true)} />
+      <ScanPanel
+        checkIn={checkIn}
+        onTypeCode={() => setIsTyping(true)}
+        onOpenManifest={
+          voyageId && (() => navigation.navigate('Manifest', {voyageId}))
+        }
+      />
       {isTyping && (
         <TicketCodeSheet
           initialCode={unmatchedCode}
