@@ -25,4 +25,17 @@ describe('findNextVoyage', () => {
 
     expect(findNextVoyage(voyages).id).toBe('later');
   });
+
+  it('returns a voyage without a time when no other is pending', () => {
+    const voyages = [
+      buildVoyage({status: 'departed'}),
+      buildVoyage({
+        id: 'delayed',
+        status: 'delayed',
+        isDepartureTimeUnknown: true,
+      }),
+    ];
+
+    expect(findNextVoyage(voyages).id).toBe('delayed');
+  });
 });

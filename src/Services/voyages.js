@@ -1,5 +1,5 @@
 import {i18n} from '../Localization/i18n';
-import {formatTime} from './dateTime';
+import {formatDateTime, formatTime} from './dateTime';
 import {joinDetails} from './text';
 import {formatRoute, formatTripTime} from './tripText';
 
@@ -22,14 +22,18 @@ export function listVoyageActions({status, isDeletable}) {
 }
 
 /**
- * Returns the voyage that boards next, if any has a known time and has not left.
+ * Returns the voyage that boards next. One that waits for a new time comes after those that have one.
  * @param {Voyage[]} voyages In order of `departAt`.
  */
-export const findNextVoyage = voyages =>
-  voyages.find(
-    ({status, isDepartureTimeUnknown}) =>
-      ['scheduled', 'delayed'].includes(status) && !isDepartureTimeUnknown,
+export function findNextVoyage(voyages) {
+  const pendingVoyages = voyages.filter(({status}) =>
+    ['scheduled', 'delayed'].includes(status),
   );
+  return (
+    pendingVoyages.find(voyage => !voyage.isDepartureTimeUnknown) ??
+    pendingVoyages[0]
+  );
+}
 
 /** `09:00 Gresik to Bawean`, or the route alone while the time is unknown. */
 export const formatVoyageTitle = voyage =>
@@ -37,11 +41,21 @@ export const formatVoyageTitle = voyage =>
     ? formatRoute(voyage)
     : `${formatTime(voyage.departAt)} ${formatRoute(voyage)}`;
 
+/** `Was Tue 12 Jan · 09:00`, which distinguishes the voyages of one vessel that wait for a new time. */
+export const formatFormerTime = ({departAt}) =>
+  i18n.t('schedules.formerTime', {time: formatDateTime(departAt)});
+
 /** `Bahari Lestari · Tue 12 Jan · 09:00 WIB` */
 export const formatVoyageSubtitle = voyage =>
   joinDetails(
     voyage.vesselOrFlightNo,
-    formatTripTime({type: voyage.mode, trip: voyage, startAt: voyage.departAt}),
+    voyage.isDepartureTimeUnknown
+      ? formatFormerTime(voyage)
+      : formatTripTime({
+          type: voyage.mode,
+          trip: voyage,
+          startAt: voyage.departAt,
+        }),
   );
 
 /** `268 of 300 seats sold`, summed over `classes`. */

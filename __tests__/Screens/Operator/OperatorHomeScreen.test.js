@@ -45,6 +45,28 @@ describe('OperatorHomeScreen', () => {
     });
   });
 
+  it('distinguishes voyages without a time by their former time', async () => {
+    const delay = {
+      status: 'delayed',
+      statusReason: 'high_waves',
+      isDepartureTimeUnknown: true,
+    };
+
+    await renderSummary({
+      voyages: [
+        buildVoyage({...delay, id: 'friday', departAt: '2027-01-08T02:00:00Z'}),
+        buildVoyage({
+          ...delay,
+          id: 'saturday',
+          departAt: '2027-01-09T02:00:00Z',
+        }),
+      ],
+    });
+
+    expect(screen.getByText(/Was Fri 8 Jan · 09:00/)).toBeOnTheScreen();
+    expect(screen.getByText(/Was Sat 9 Jan · 09:00/)).toBeOnTheScreen();
+  });
+
   it.each([
     [
       '112 of 268 passengers checked in',

@@ -3,7 +3,11 @@ import {StyleSheet} from 'react-native';
 import {isDisrupted} from '../../../Services/departures';
 import {joinDetails} from '../../../Services/text';
 import {formatDisruption} from '../../../Services/tripText';
-import {formatSeatsSold, formatVoyageTitle} from '../../../Services/voyages';
+import {
+  formatFormerTime,
+  formatSeatsSold,
+  formatVoyageTitle,
+} from '../../../Services/voyages';
 import {sizes, spacing} from '../../../Theme';
 import {DEPARTURE_STATUS_STYLES} from '../../Cards/departureStatusStyles';
 import {AppText} from '../../Common/AppText';
@@ -46,7 +50,9 @@ export function NextVoyageCard({voyage, onOpen, onOpenManifest, onCheckIn}) {
       {isDisrupted(voyage) && (
         <Banner
           {...DEPARTURE_STATUS_STYLES[voyage.status]}
+          title={voyage.isDepartureTimeUnknown && formatFormerTime(voyage)}
           message={formatDisruption(voyage)}
+          onPress={onOpen}
         />
       )}
       <Button

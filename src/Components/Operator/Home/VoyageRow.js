@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {joinDetails} from '../../../Services/text';
 import {
   formatCheckedInCount,
+  formatFormerTime,
   formatVoyageTitle,
 } from '../../../Services/voyages';
 import {DEPARTURE_STATUS_STYLES} from '../../Cards/departureStatusStyles';
@@ -21,6 +22,7 @@ export function VoyageRow({voyage, onPress}) {
       title={formatVoyageTitle(voyage)}
       subtitle={joinDetails(
         !isOnSchedule && t(`trip.departureStatuses.${status}`),
+        voyage.isDepartureTimeUnknown && formatFormerTime(voyage),
         voyage.vesselOrFlightNo,
         status !== 'cancelled' && formatCheckedInCount(voyage),
       )}

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {formatRupiah} from '../../../Services/currency';
 import {isDisrupted} from '../../../Services/departures';
 import {formatDisruption} from '../../../Services/tripText';
-import {formatSeatsSold} from '../../../Services/voyages';
+import {formatFormerTime, formatSeatsSold} from '../../../Services/voyages';
 import {DEPARTURE_STATUS_STYLES} from '../../Cards/departureStatusStyles';
 import {RouteLine} from '../../Cards/RouteLine';
 import {AppText} from '../../Common/AppText';
@@ -38,6 +38,12 @@ export function ScheduleCard({voyage, onPress}) {
           </Row>
         </Row>
         <RouteLine departure={voyage} isMuted={status === 'cancelled'} />
+        {voyage.isDepartureTimeUnknown && (
+          <IconText
+            icon="calendar-clock-outline"
+            text={formatFormerTime(voyage)}
+          />
+        )}
         {isDisrupted(voyage) && (
           <IconText
             icon="information-outline"
