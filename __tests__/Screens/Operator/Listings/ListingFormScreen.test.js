@@ -1,17 +1,14 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {buildProfile} from '../../../support/builders';
+import {pressButton} from '../../../support/interactions';
 import {buildTour} from '../../../support/listings';
-import {api, getRequests, renderApp, user} from '../../../support/renderApp';
+import {renderOperatorScreen} from '../../../support/operatorActions';
+import {api, getRequests, user} from '../../../support/renderApp';
 
 const getButton = name => screen.getByRole('button', {name});
 const getField = label => screen.getByLabelText(label);
 const getSavedTour = () => getRequests('put', '/tours/tour-1')[0].body;
 
-const renderForm = params =>
-  renderApp({
-    route: ['ListingForm', params],
-    profile: buildProfile({role: 'operator'}),
-  });
+const renderForm = params => renderOperatorScreen('ListingForm', params);
 
 function renderTourForm(overrides) {
   const listing = buildTour(overrides);
@@ -24,7 +21,7 @@ describe('ListingFormScreen', () => {
     await renderTourForm();
     await user.paste(getField('Price per person'), 'Rp 150.000');
 
-    await user.press(getButton('Save'));
+    await pressButton('Save');
 
     expect(getSavedTour().priceIdr).toBe(150_000);
   });
@@ -43,7 +40,7 @@ describe('ListingFormScreen', () => {
   it('refuses a tour without a title in either language', async () => {
     await renderTourForm({titleId: '', titleEn: ' '});
 
-    await user.press(getButton('Save'));
+    await pressButton('Save');
 
     expect(
       screen.getByText('Fill this in for at least one language.'),
@@ -53,7 +50,7 @@ describe('ListingFormScreen', () => {
 
   it('clears the title error when the English title is typed', async () => {
     await renderTourForm({titleId: '', titleEn: ''});
-    await user.press(getButton('Save'));
+    await pressButton('Save');
 
     await user.paste(getField('Title (English)'), 'Reef');
 
@@ -68,7 +65,7 @@ describe('ListingFormScreen', () => {
     });
     await user.paste(getField('Participants per day'), '4');
 
-    await user.press(getButton('Save'));
+    await pressButton('Save');
 
     expect(
       await screen.findByText('Capacity cannot be below the 6 already sold.'),
@@ -82,7 +79,7 @@ describe('ListingFormScreen', () => {
       .onPut('/tours/tour-1')
       .reply(503, {code: 'service_unavailable', params: {}});
 
-    await user.press(getButton('Save'));
+    await pressButton('Save');
 
     expect(await screen.findByText(/The service is busy/)).toBeOnTheScreen();
   });
@@ -91,7 +88,7 @@ describe('ListingFormScreen', () => {
     await renderTourForm();
     await user.paste(getField('Title (English)'), 'Reef');
 
-    await user.press(getButton('Back'));
+    await pressButton('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -100,27 +97,27 @@ describe('ListingFormScreen', () => {
 describe('ListingFormScreen photos', () => {
   it('sends the chosen cover first', async () => {
     await renderTourForm({photoIds: ['a', 'b', 'c']});
-    await user.press(getButton('Make cover: photo 3'));
+    await pressButton('Make cover: photo 3');
 
-    await user.press(getButton('Save'));
+    await pressButton('Save');
 
     expect(getSavedTour().photoIds).toEqual(['c', 'a', 'b']);
   });
 
   it('omits a removed photo', async () => {
     await renderTourForm({photoIds: ['a', 'b']});
-    await user.press(getButton('Remove photo 1'));
+    await pressButton('Remove photo 1');
 
-    await user.press(getButton('Save'));
+    await pressButton('Save');
 
     expect(getSavedTour().photoIds).toEqual(['b']);
   });
 
   it('asks before Back discards a photo change', async () => {
     await renderTourForm({photoIds: ['a']});
-    await user.press(getButton('Remove photo 1'));
+    await pressButton('Remove photo 1');
 
-    await user.press(getButton('Back'));
+    await pressButton('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -132,7 +129,7 @@ describe('ListingFormScreen photos', () => {
     });
     await renderTourForm();
 
-    await user.press(getButton('Choose a file'));
+    await pressButton('Choose a file');
 
     expect(await screen.findByLabelText('Uploading 40%')).toBeOnTheScreen();
     expect(getButton('Save')).toBeDisabled();
@@ -141,11 +138,11 @@ describe('ListingFormScreen photos', () => {
   it('saves a photo whose upload succeeds on Retry', async () => {
     api.onPost('/photos').reply(503, {code: 'service_unavailable', params: {}});
     await renderTourForm();
-    await user.press(getButton('Choose a file'));
+    await pressButton('Choose a file');
     api.onPost('/photos').reply(201, {id: 'photo-1'});
 
-    await user.press(getButton('Retry'));
-    await user.press(getButton('Save'));
+    await pressButton('Retry');
+    await pressButton('Save');
 
     expect(getSavedTour().photoIds).toEqual(['photo-1']);
   });
@@ -156,14 +153,14 @@ describe('ListingFormScreen photos', () => {
       .onPost('/photos')
       .reply(() => new Promise(resolve => resolvers.push(resolve)));
     await renderTourForm();
-    await user.press(getButton('Choose a file'));
-    await user.press(getButton('Choose a file'));
+    await pressButton('Choose a file');
+    await pressButton('Choose a file');
 
     resolvers[1]([201, {id: 'second'}]);
     await screen.findByText('Make cover');
     resolvers[0]([201, {id: 'first'}]);
     await screen.findByText('Cover');
-    await user.press(getButton('Save'));
+    await pressButton('Save');
 
     expect(getSavedTour().photoIds).toEqual(['first', 'second']);
   });

@@ -1,16 +1,13 @@
 import {screen} from '@testing-library/react-native';
-import {buildProfile} from '../../../support/builders';
 import {buildShuttleFare, buildTour} from '../../../support/listings';
-import {api, renderApp, user} from '../../../support/renderApp';
+import {renderOperatorScreen} from '../../../support/operatorActions';
+import {api, user} from '../../../support/renderApp';
 
 function renderScreen(listings) {
   api
     .onGet('/operator/listings')
     .reply(200, {tours: [], places: [], shuttleFares: [], ...listings});
-  return renderApp({
-    route: ['Listings'],
-    profile: buildProfile({role: 'operator'}),
-  });
+  return renderOperatorScreen('Listings');
 }
 
 describe('ListingsScreen', () => {

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {buildTextRules} from '../../../Services/fieldValidation';
 import {FormField} from '../../Forms/FormField';
 import {TextField} from '../../Forms/TextField';
-import {ChipSelector} from './ChipSelector';
+import {ChipSelector} from '../ChipSelector';
 
 const MAX_REASON_LENGTH = 200;
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ResourceList} from '../../../Components/Common/ResourceList';
 import {Screen} from '../../../Components/Common/Screen';
 import {StateMessage} from '../../../Components/Common/StateMessage';
-import {ChipSelector} from '../../../Components/Operator/Finance/ChipSelector';
+import {ChipSelector} from '../../../Components/Operator/ChipSelector';
 import {CompletionSheet} from '../../../Components/Operator/Finance/Refunds/CompletionSheet';
 import {RefundQueueCard} from '../../../Components/Operator/Finance/Refunds/RefundQueueCard';
 import {ReversalCard} from '../../../Components/Operator/Finance/Refunds/ReversalCard';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ResourceView} from '../../../Components/Common/ResourceView';
 import {Screen} from '../../../Components/Common/Screen';
 import {StateMessage} from '../../../Components/Common/StateMessage';
-import {ChipSelector} from '../../../Components/Operator/Finance/ChipSelector';
+import {ChipSelector} from '../../../Components/Operator/ChipSelector';
 import {DateRangeFields} from '../../../Components/Operator/Finance/Report/DateRangeFields';
 import {ReceivedSections} from '../../../Components/Operator/Finance/Report/ReceivedSections';
 import {RefundTotals} from '../../../Components/Operator/Finance/Report/RefundTotals';

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../Components/Common/Button';
-import {Chip, ScrollRow} from '../../../Components/Common/Chip';
 import {ResourceList} from '../../../Components/Common/ResourceList';
 import {Screen} from '../../../Components/Common/Screen';
 import {StateMessage} from '../../../Components/Common/StateMessage';
+import {ChipSelector} from '../../../Components/Operator/ChipSelector';
 import {ListingRow} from '../../../Components/Operator/Listings/ListingRow';
 import {useResource} from '../../../Hooks/useResource';
 import {listAllListings} from '../../../Services/Api/listingsApi';
@@ -33,16 +33,14 @@ export function ListingsScreen({navigation, route}) {
         resource={listings}
         items={listings.data && filterListings(listings.data, category)}
         header={
-          <ScrollRow role="radiogroup">
-            {LISTING_CATEGORIES.map(value => (
-              <Chip
-                key={value}
-                label={t(`listings.categories.${value}.label`)}
-                isSelected={value === category}
-                onPress={() => navigation.setParams({category: value})}
-              />
-            ))}
-          </ScrollRow>
+          <ChipSelector
+            options={LISTING_CATEGORIES.map(value => ({
+              value,
+              label: t(`listings.categories.${value}.label`),
+            }))}
+            value={category}
+            onChange={value => navigation.setParams({category: value})}
+          />
         }
         renderItem={listing => (
           <ListingRow

@@ -1,5 +1,5 @@
-import {Chip} from '../../Common/Chip';
-import {Row} from '../../Common/Layout';
+import {Chip} from '../Common/Chip';
+import {Row} from '../Common/Layout';
 
 /** Like SegmentedControl, for `options` that are too many or too long to fit: the chips wrap. */
 export function ChipSelector({options, value, onChange}) {
