@@ -13,7 +13,12 @@ import {
 /** @typedef {import('./Api/baseApi').Schemas} Schemas */
 
 export const SEAT_CLASSES = ['economy', 'executive', 'vip'];
-export const DEFAULT_TERMINALS = {ferry: 'gresik', flight: 'surabaya'};
+
+/** The first of each mode is its default. Gresik and Paciran have no airport. */
+export const TERMINALS_BY_MODE = {
+  ferry: ['gresik', 'paciran', 'surabaya', 'sumenep'],
+  flight: ['surabaya', 'sumenep'],
+};
 
 // The server notifies a voyage's travellers when an edit changes one of these.
 const ANNOUNCED_FIELDS = ['departAt', 'arriveAt', 'mainlandTerminal'];
@@ -58,7 +63,7 @@ export const buildVoyageValues = voyage => ({
 export const buildScheduleValues = (departDate, template) => ({
   mode: 'ferry',
   direction: 'to_island',
-  mainlandTerminal: DEFAULT_TERMINALS.ferry,
+  mainlandTerminal: TERMINALS_BY_MODE.ferry[0],
   carrier: '',
   vesselOrFlightNo: '',
   departTime: '',

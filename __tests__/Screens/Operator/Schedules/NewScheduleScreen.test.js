@@ -51,6 +51,16 @@ describe('NewScheduleScreen', () => {
     ).toBeOnTheScreen();
   });
 
+  it('offers only the terminals with an airport for a flight', async () => {
+    await renderFilledForm();
+    await user.press(screen.getByRole('radio', {name: 'Flight'}));
+
+    await pressButton(/^Mainland airport:/);
+
+    expect(screen.getByText('Sumenep')).toBeOnTheScreen();
+    expect(screen.queryByText('Gresik')).toBeNull();
+  });
+
   it('marks duplicates in the preview and excludes them from the count', async () => {
     api.onPost('/departures/preview').reply(200, {
       items: [
@@ -74,11 +84,11 @@ describe('NewScheduleScreen', () => {
     await renderFilledForm();
     await toggleRecurrence();
     await pressButton('Preview dates');
-    await screen.findByText('Choose at least one day.');
+    await screen.findByText('Check the marked fields.');
 
     await toggleRecurrence();
 
-    expect(screen.queryByText('Check the marked fields above.')).toBeNull();
+    expect(screen.queryByText('Check the marked fields.')).toBeNull();
   });
 
   it('ignores the empty fields of a class that was deselected', async () => {

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {buildTextRules} from '../../../Services/fieldValidation';
 import {LISTING_LIMITS} from '../../../Services/listingForms';
 import {buildTitleRules} from '../../../Services/listingValidation';
+import {FormCard} from '../FormCard';
 import {BilingualFields} from './BilingualFields';
-import {FormCard} from './FormCard';
 
 /** The title and description of a tour or place, in both languages. `titleField` is `title` or `name`. */
 export function DescriptionCard({control, titleField}) {

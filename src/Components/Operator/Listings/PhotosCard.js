@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useAppConfig} from '../../../Hooks/useAppConfig';
 import {IconText} from '../../Common/IconText';
 import {ImageSourceButtons} from '../../Forms/ImageSourceButtons';
-import {FormCard} from './FormCard';
+import {FormCard} from '../FormCard';
 import {PhotoRow} from './PhotoRow';
 
 /** A listing's photos and the ways to add one. `gallery` comes from `useListingPhotos`. */

@@ -9,9 +9,9 @@ import {PLACE_KINDS} from '../../../Services/listings';
 import {buildCoordinateRules} from '../../../Services/listingValidation';
 import {SegmentedControl} from '../../Common/SegmentedControl';
 import {FormField} from '../../Forms/FormField';
+import {FormCard} from '../FormCard';
 import {CoordinateField} from './CoordinateField';
 import {DescriptionCard} from './DescriptionCard';
-import {FormCard} from './FormCard';
 import {LocationPreview} from './LocationPreview';
 import {PhotosCard} from './PhotosCard';
 

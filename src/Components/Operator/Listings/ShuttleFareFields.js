@@ -9,7 +9,7 @@ import {SegmentedControl} from '../../Common/SegmentedControl';
 import {FormField} from '../../Forms/FormField';
 import {PortField} from '../../Shuttle/PortField';
 import {VEHICLE_ICONS} from '../../Shuttle/vehicleIcons';
-import {FormCard} from './FormCard';
+import {FormCard} from '../FormCard';
 import {PriceField} from './PriceField';
 import {ZoneField} from './ZoneField';
 

@@ -4,9 +4,9 @@ import {buildCountRules} from '../../../Services/fieldValidation';
 import {LISTING_LIMITS} from '../../../Services/listingForms';
 import {buildLineRules} from '../../../Services/listingValidation';
 import {FormField} from '../../Forms/FormField';
+import {FormCard} from '../FormCard';
 import {BilingualFields} from './BilingualFields';
 import {DescriptionCard} from './DescriptionCard';
-import {FormCard} from './FormCard';
 import {PhotosCard} from './PhotosCard';
 import {PriceField} from './PriceField';
 

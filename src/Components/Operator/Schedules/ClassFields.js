@@ -3,12 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAppConfig} from '../../../Hooks/useAppConfig';
 import {SEAT_CLASSES} from '../../../Services/voyageForm';
-import {AppText} from '../../Common/AppText';
-import {Card} from '../../Common/Card';
 import {IconText} from '../../Common/IconText';
 import {Row} from '../../Common/Layout';
 import {AmountField, buildAmountRules} from '../../Forms/AmountField';
 import {FormField} from '../../Forms/FormField';
+import {FormCard} from '../FormCard';
 import {ChipSetField} from './ChipSetField';
 
 function FareAndCapacityFields({control, seatClass, seatsSold}) {
@@ -68,10 +67,7 @@ export function ClassFields({form: {control, clearErrors}, savedClasses = []}) {
   }
 
   return (
-    <Card>
-      <AppText role="heading" variant="subheading">
-        {t('schedules.form.classes')}
-      </AppText>
+    <FormCard title={t('schedules.form.classes')}>
       <FormField
         component={ChipSetField}
         control={control}
@@ -100,7 +96,7 @@ export function ClassFields({form: {control, clearErrors}, savedClasses = []}) {
           text={t('schedules.form.classesHint')}
         />
       )}
-    </Card>
+    </FormCard>
   );
 }
 

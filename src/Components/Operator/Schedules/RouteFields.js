@@ -1,16 +1,14 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {buildRequiredTextRules} from '../../../Services/fieldValidation';
-import {DEFAULT_TERMINALS} from '../../../Services/voyageForm';
-import {AppText} from '../../Common/AppText';
-import {Card} from '../../Common/Card';
+import {TERMINALS_BY_MODE} from '../../../Services/voyageForm';
 import {SegmentedControl} from '../../Common/SegmentedControl';
 import {FormField} from '../../Forms/FormField';
 import {SelectField} from '../../Forms/PickerField';
+import {FormCard} from '../FormCard';
 
 const MODES = ['ferry', 'flight'];
 const DIRECTIONS = ['to_island', 'to_mainland'];
-const TERMINALS = ['gresik', 'paciran', 'surabaya', 'sumenep'];
 const MAX_NAME_LENGTH = 100;
 
 /** What travels where. The mode and direction of an existing voyage cannot change. */
@@ -25,10 +23,7 @@ export function RouteFields({form: {control, setValue}, isNewVoyage}) {
     enterKeyHint: 'done',
   };
   return (
-    <Card>
-      <AppText role="heading" variant="subheading">
-        {t('schedules.form.route')}
-      </AppText>
+    <FormCard title={t('schedules.form.route')}>
       {isNewVoyage && (
         <>
           <FormField
@@ -37,7 +32,10 @@ export function RouteFields({form: {control, setValue}, isNewVoyage}) {
             name="mode"
             rules={{
               onChange: ({target}) =>
-                setValue('mainlandTerminal', DEFAULT_TERMINALS[target.value]),
+                setValue(
+                  'mainlandTerminal',
+                  TERMINALS_BY_MODE[target.value][0],
+                ),
             }}
             options={MODES.map(value => ({
               value,
@@ -60,7 +58,7 @@ export function RouteFields({form: {control, setValue}, isNewVoyage}) {
         control={control}
         name="mainlandTerminal"
         label={t(`schedules.form.${mode}.terminal`)}
-        options={TERMINALS.map(value => ({
+        options={TERMINALS_BY_MODE[mode].map(value => ({
           value,
           label: t(`trip.terminals.${value}`),
         }))}
@@ -76,6 +74,6 @@ export function RouteFields({form: {control, setValue}, isNewVoyage}) {
         label={t(`schedules.form.${mode}.vessel`)}
         autoCapitalize={mode === 'flight' ? 'characters' : 'words'}
       />
-    </Card>
+    </FormCard>
   );
 }

@@ -8,10 +8,9 @@ import {
   isOvernight,
   shiftArriveTime,
 } from '../../../Services/voyageForm';
-import {AppText} from '../../Common/AppText';
-import {Card} from '../../Common/Card';
 import {FormField} from '../../Forms/FormField';
 import {TimeField} from '../../Forms/PickerField';
+import {FormCard} from '../FormCard';
 import {DepartureFields} from './DepartureFields';
 
 function describeArrival(times, t) {
@@ -45,10 +44,7 @@ export function TimeFields({form: {control, setValue}, savedDepartAt}) {
   }
 
   return (
-    <Card>
-      <AppText role="heading" variant="subheading">
-        {t('schedules.form.times')}
-      </AppText>
+    <FormCard title={t('schedules.form.times')}>
       <DepartureFields
         control={control}
         minDate={getWibDate(now)}
@@ -71,6 +67,6 @@ export function TimeFields({form: {control, setValue}, savedDepartAt}) {
         label={t('schedules.form.arriveTime')}
         hint={describeArrival(times, t)}
       />
-    </Card>
+    </FormCard>
   );
 }

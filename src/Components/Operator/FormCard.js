@@ -1,6 +1,6 @@
-import {AppText} from '../../Common/AppText';
-import {Card} from '../../Common/Card';
-import {Column} from '../../Common/Layout';
+import {AppText} from '../Common/AppText';
+import {Card} from '../Common/Card';
+import {Column} from '../Common/Layout';
 
 /** A card of related fields, under a title and an optional `hint`. */
 export function FormCard({title, hint, children}) {
