@@ -5,16 +5,7 @@ import {
   insertTraveller,
 } from '../server/test/support/factories.js';
 import {postBooking} from '../server/test/support/requests.js';
-import {AppDriver} from './support/AppDriver.js';
-import {test as appTest, expect} from './support/fixtures.js';
-
-const test = appTest.extend({
-  guestApp: async ({browser}, use) => {
-    const page = await browser.newPage();
-    await use(new AppDriver(page));
-    await page.close();
-  },
-});
+import {test, expect} from './support/fixtures.js';
 
 async function openListings(app, category) {
   await app.launchApp({user: await insertOperator()});
@@ -35,7 +26,7 @@ async function saveListing(app) {
 
 test('a guest sees the tour and photo that an operator creates', async ({
   app,
-  guestApp,
+  secondApp,
 }) => {
   await openListings(app, 'Tours');
   await app.getButton('Add a tour').click();
@@ -50,20 +41,20 @@ test('a guest sees the tour and photo that an operator creates', async ({
   });
 
   await saveListing(app);
-  await guestApp.launchApp();
-  await guestApp.getButton('Tour').click();
-  await guestApp.getButton(/Sunset at Tanjung Gaang/).click();
+  await secondApp.launchApp();
+  await secondApp.getButton('Tour').click();
+  await secondApp.getButton(/Sunset at Tanjung Gaang/).click();
 
-  await expect(guestApp.getText('Rp190,000 per person')).toBeVisible();
-  await expect(guestApp.getText('17:30 WIB')).toBeVisible();
+  await expect(secondApp.getText('Rp190,000 per person')).toBeVisible();
+  await expect(secondApp.getText('17:30 WIB')).toBeVisible();
   await expect(
-    guestApp.page.getByAltText('Sunset at Tanjung Gaang, photo 1 of 1'),
+    secondApp.page.getByAltText('Sunset at Tanjung Gaang, photo 1 of 1'),
   ).toHaveJSProperty('naturalWidth', 640);
 });
 
 test('a guest sees the pin of a hotel whose coordinates have decimal commas', async ({
   app,
-  guestApp,
+  secondApp,
 }) => {
   await openListings(app, 'Hotels');
   await app.getButton('Add a hotel').click();
@@ -75,19 +66,19 @@ test('a guest sees the pin of a hotel whose coordinates have decimal commas', as
   });
 
   await saveListing(app);
-  await guestApp.launchApp();
-  await guestApp.openTab('Explore');
-  await guestApp.getByRole('radio', 'Hotels').click();
-  await guestApp.getButton(/Pondok Nyiur/).click();
+  await secondApp.launchApp();
+  await secondApp.openTab('Explore');
+  await secondApp.getByRole('radio', 'Hotels').click();
+  await secondApp.getButton(/Pondok Nyiur/).click();
 
   await expect(
-    guestApp.getByRole('img', 'Map of Bawean with a pin at Pondok Nyiur'),
+    secondApp.getByRole('img', 'Map of Bawean with a pin at Pondok Nyiur'),
   ).toBeVisible();
 });
 
 test('a guest sees the total of a fare that an operator creates', async ({
   app,
-  guestApp,
+  secondApp,
 }) => {
   await openListings(app, 'Shuttle fares');
   await app.getButton('Add a fare').click();
@@ -98,17 +89,17 @@ test('a guest sees the total of a fare that an operator creates', async ({
   });
 
   await saveListing(app);
-  await guestApp.launchApp();
-  await guestApp.getButton('Shuttle').click();
-  await guestApp.getButton('Zone: Choose').click();
-  await guestApp.getByRole('radio', /^Tambak/).click();
+  await secondApp.launchApp();
+  await secondApp.getButton('Shuttle').click();
+  await secondApp.getButton('Zone: Choose').click();
+  await secondApp.getByRole('radio', /^Tambak/).click();
 
-  await expect(guestApp.getText('Rp180,000')).toBeVisible();
+  await expect(secondApp.getText('Rp180,000')).toBeVisible();
 });
 
 test('a hidden tour is marked for the operator and absent for a guest', async ({
   app,
-  guestApp,
+  secondApp,
 }) => {
   await insertTour({titleEn: 'Gili Noko snorkelling'});
   await openListings(app, 'Tours');
@@ -116,11 +107,11 @@ test('a hidden tour is marked for the operator and absent for a guest', async ({
   await app.getByRole('switch', 'Show to travellers').click();
 
   await saveListing(app);
-  await guestApp.launchApp();
-  await guestApp.getButton('Tour').click();
+  await secondApp.launchApp();
+  await secondApp.getButton('Tour').click();
 
   await expect(app.getButton(/Gili Noko snorkelling.*Hidden/)).toBeVisible();
-  await expect(guestApp.getText('No tours on sale right now')).toBeVisible();
+  await expect(secondApp.getText('No tours on sale right now')).toBeVisible();
 });
 
 test('focuses the capacity field when the server refuses it', async ({app}) => {

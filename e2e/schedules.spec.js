@@ -8,14 +8,13 @@ import {
   postVoyageDelay,
 } from '../server/test/support/requests.js';
 import {createConfirmedBooking} from '../server/test/support/scenarios.js';
-import {AppDriver} from './support/AppDriver.js';
 import {expect, test} from './support/fixtures.js';
 import {pickDate, pickTime} from './support/operatorSteps.js';
 
 test('a guest finds a recurring overnight sailing that an operator created', async ({
   app,
   t,
-  browser,
+  secondApp,
 }) => {
   await app.launchApp({user: await insertOperator()});
   await app.openScreen('OperatorHome');
@@ -38,16 +37,14 @@ test('a guest finds a recurring overnight sailing that an operator created', asy
 
   await expect(app.getText('Nusa Samudra')).toBeVisible();
   await expect(app.getByRole('radio', 'Tue 12 Jan 2027')).toBeChecked();
-  const guestApp = new AppDriver(await browser.newPage());
-  await guestApp.launchApp();
-  await guestApp.openScreen('DepartureSearch', {
+  await secondApp.launchApp();
+  await secondApp.openScreen('DepartureSearch', {
     mode: 'ferry',
     date: '2027-01-29',
   });
-  await expect(guestApp.getButton('Book Economy 21:00')).toBeEnabled();
-  await expect(guestApp.getText('Rp76,000')).toBeVisible();
-  await expect(guestApp.getText(/^9 h/)).toBeVisible();
-  await guestApp.page.close();
+  await expect(secondApp.getButton('Book Economy 21:00')).toBeEnabled();
+  await expect(secondApp.getText('Rp76,000')).toBeVisible();
+  await expect(secondApp.getText(/^9 h/)).toBeVisible();
 });
 
 test('delays a sailing to a new time and notifies its traveller', async ({

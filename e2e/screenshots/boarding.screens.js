@@ -94,6 +94,10 @@ test('operator home and pickups', async ({
     pathPrefix: '/operator',
     openScreen,
   });
+  await captureRequestStates('pickups', {
+    pathPrefix: '/operator/pickups',
+    openScreen: () => app.openScreen('Pickups'),
+  });
   await openScreen();
   await captureScreen('operator-home-empty');
   await app.openScreen('Pickups');
@@ -138,6 +142,8 @@ test('check-in', async ({app, t, captureScreen}) => {
   await captureScan('check-in-shuttle', codes.shuttle);
   await app.failRequests('/checkin');
   await captureScan('check-in-error', codes.flight);
+  await app.disconnectNetwork();
+  await captureScreen('check-in-offline');
 });
 
 test('check-in without the camera', async ({app, t, captureScreen}) => {
@@ -173,4 +179,11 @@ test('manifest', async ({app, t, captureScreen, captureRequestStates}) => {
   await app.restoreNetwork();
   await app.getButton(`${t('checkIn.submit')} Ahmad Fauzi`).click();
   await captureScreen('manifest-check-in');
+});
+
+test('manifest without passengers', async ({app, captureScreen}) => {
+  const {voyageId} = await insertDeparture();
+  await app.launchApp({user: await insertOperator()});
+  await app.openScreen('Manifest', {voyageId});
+  await captureScreen('manifest-empty');
 });

@@ -78,6 +78,27 @@ test('finance: booking search and booking', async ({app, captureScreen, t}) => {
   await captureScreen('operator-booking-group');
 });
 
+test('finance: booking request states', async ({
+  app,
+  captureRequestStates,
+  t,
+}) => {
+  const {operator, booking} = await createConfirmedBooking();
+  await app.launchApp({user: operator});
+  await captureRequestStates('booking-search', {
+    pathPrefix: '/operator/bookings',
+    openScreen: async () => {
+      await app.openScreen('BookingSearch');
+      await app.getField(t('finance.search.placeholder')).fill('siti');
+    },
+  });
+  await captureRequestStates('operator-booking', {
+    pathPrefix: '/operator/bookings',
+    openScreen: () =>
+      app.openScreen('OperatorBooking', {bookingId: booking.id}),
+  });
+});
+
 test('finance: transfer refunds', async ({app, captureScreen, t}) => {
   const {operator, traveller, refund} = await createRefundableBooking();
   await postRefundRequest(traveller, refund);

@@ -103,3 +103,31 @@ test('voyage changes', async ({app, t, captureScreen}) => {
   await app.getText(t('trip.departureStatuses.cancelled')).waitFor();
   await captureScreen('voyage-cancelled');
 });
+
+test('voyages that wait for a new time', async ({
+  app,
+  server,
+  captureScreen,
+  captureRequestStates,
+}) => {
+  const operator = await insertOperator();
+  const departures = [
+    await insertDeparture({departAt: '2027-01-11T02:00:00Z'}),
+    await insertDeparture({departAt: '2027-01-12T02:00:00Z'}),
+  ];
+  for (const departure of departures) {
+    await createConfirmedBooking({operator, departure});
+    await postVoyageDelay(operator, departure);
+  }
+  server.clock.advanceTime(3, 'days');
+  await app.launchApp({user: operator});
+  await captureRequestStates('voyage', {
+    pathPrefix: '/voyages',
+    openScreen: () =>
+      app.openScreen('Voyage', {voyageId: departures[0].voyageId}),
+  });
+  await app.openScreen('OperatorHome');
+  await captureScreen('operator-home-delayed');
+  await app.openScreen('Schedules');
+  await captureScreen('schedules-delayed');
+});
