@@ -17,7 +17,7 @@ test('acceptance 12: blocks a pickup 2 h from now and names the 3 h minimum', as
   await fillRide(app, {date: 'Sun 10 Jan 2027', hour: '08', minute: '10'});
 
   await expect(app.getByRole('alert')).toContainText(
-    'Book at least 3 hours ahead: 09:15 or later.',
+    'Book at least 3 hours ahead: 09:15 WIB or later.',
   );
   await expect(app.getButton('Continue')).toBeDisabled();
 });

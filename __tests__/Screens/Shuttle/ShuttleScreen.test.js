@@ -72,7 +72,7 @@ describe('ShuttleScreen', () => {
     await advanceTime(2 * 60_000);
 
     expect(
-      screen.getByText('Book at least 3 hours ahead: 13:05 or later.'),
+      screen.getByText('Book at least 3 hours ahead: 13:05 WIB or later.'),
     ).toBeOnTheScreen();
     expect(getButton('Continue')).toBeDisabled();
   });
@@ -82,7 +82,7 @@ describe('ShuttleScreen', () => {
 
     await renderWithZone({});
 
-    expect(screen.getByText(/11 Jan 01:15 or later/)).toBeOnTheScreen();
+    expect(screen.getByText(/11 Jan 01:15 WIB or later/)).toBeOnTheScreen();
   });
 
   it('proposes tomorrow once the earliest pickup has passed midnight', async () => {

@@ -58,6 +58,7 @@ export function PhoneStep({initialPhone, onCodeSent}) {
         }}
         label={t('auth.phoneLabel')}
         placeholder={t('auth.phonePlaceholder')}
+        hint={t('auth.phoneHint')}
         autoFocus
         enterKeyHint="send"
         onSubmitEditing={submitPhone}
