@@ -43,6 +43,14 @@ describe('SignInScreen', () => {
     );
   });
 
+  it('hides the country picker when the number has a calling code', async () => {
+    await renderApp({route: ['SignIn']});
+
+    fireEvent.changeText(screen.getByLabelText('Mobile number'), '+686 72');
+
+    expect(screen.queryByText('+62')).toBeNull();
+  });
+
   it('sends no request for an invalid number', async () => {
     await renderApp({route: ['SignIn']});
 

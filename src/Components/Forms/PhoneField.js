@@ -14,6 +14,8 @@ export function PhoneField({value, onChange, ...props}) {
   const {t} = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const callingCode = formatCallingCode(value.country);
+  // A typed calling code overrides the picked country.
+  const hasTypedCallingCode = /^\s*(\+|00)/.test(value.number);
 
   function openPicker() {
     Keyboard.dismiss();
@@ -29,13 +31,15 @@ export function PhoneField({value, onChange, ...props}) {
         value={value.number}
         onChange={number => onChange({...value, number})}
         leading={
-          <Touchable
-            aria-label={`${t('pickers.country')}: ${callingCode}`}
-            onPress={openPicker}
-            style={styles.countryButton}>
-            <AppText variant="bodyStrong">{callingCode}</AppText>
-            <Icon name="chevron-down" color="textSecondary" />
-          </Touchable>
+          !hasTypedCallingCode && (
+            <Touchable
+              aria-label={`${t('pickers.country')}: ${callingCode}`}
+              onPress={openPicker}
+              style={styles.countryButton}>
+              <AppText variant="bodyStrong">{callingCode}</AppText>
+              <Icon name="chevron-down" color="textSecondary" />
+            </Touchable>
+          )
         }
         {...props}
       />
