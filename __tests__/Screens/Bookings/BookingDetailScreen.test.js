@@ -6,6 +6,7 @@ import {
   renderBookingScreen,
 } from '../../support/bookingScenarios';
 import {buildBooking, buildPayment, buildRefund} from '../../support/builders';
+import {buildTour} from '../../support/listings';
 import {api, getCurrentRoute, getRequests, user} from '../../support/renderApp';
 
 const CANCELLATION_PATH = '/bookings/booking-1/cancellation';
@@ -29,6 +30,17 @@ describe('BookingDetailScreen', () => {
       expect(getCurrentRoute().name).toBe(routeName);
     },
   );
+
+  it('shows the itinerary of a confirmed tour', async () => {
+    const tour = buildTour({itineraryEn: ['07:30 Meet at the port']});
+    api.onGet('/tours').reply(200, {items: [tour]});
+
+    await renderDetail(
+      buildBooking({type: 'tour', tourId: tour.id, trip: tour}),
+    );
+
+    expect(await screen.findByText('Meet at the port')).toBeOnTheScreen();
+  });
 
   it('explains an expired booking', async () => {
     await renderDetail(

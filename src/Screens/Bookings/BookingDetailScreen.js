@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {BookedTourItinerary} from '../../Components/Bookings/BookedTourItinerary';
 import {BookingFooter} from '../../Components/Bookings/BookingFooter';
 import {BookingHistory} from '../../Components/Bookings/BookingHistory';
 import {BookingTripCard} from '../../Components/Bookings/BookingTripCard';
@@ -38,6 +39,9 @@ export function BookingDetailScreen({navigation, route}) {
           endTime={booking.trip.arriveAt}
           onPress={() => navigation.navigate('Weather')}
         />
+      )}
+      {booking.type === 'tour' && booking.status === 'confirmed' && (
+        <BookedTourItinerary tourId={booking.tourId} />
       )}
       <RelatedTrips
         booking={booking}
