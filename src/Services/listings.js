@@ -1,10 +1,9 @@
 /** Groups and describes listings for the operator. A category is `tour`, `shuttle` or a PlaceKind. */
 import {getLocalizedField, i18n} from '../Localization/i18n';
 import {formatRupiah} from './currency';
-import {filterPlacesByKind} from './places';
+import {filterPlacesByKind, PLACE_KINDS} from './places';
 import {joinDetails} from './text';
 
-export const PLACE_KINDS = ['destination', 'culinary', 'hotel'];
 export const LISTING_CATEGORIES = ['tour', ...PLACE_KINDS, 'shuttle'];
 
 /** @returns {import('./Api/listingsApi').ListingCollection} */

@@ -5,7 +5,7 @@ import {
   buildTextRules,
 } from '../../../Services/fieldValidation';
 import {LISTING_LIMITS} from '../../../Services/listingForms';
-import {PLACE_KINDS} from '../../../Services/listings';
+import {PLACE_KINDS} from '../../../Services/places';
 import {buildCoordinateRules} from '../../../Services/listingValidation';
 import {SegmentedControl} from '../../Common/SegmentedControl';
 import {FormField} from '../../Forms/FormField';
