@@ -60,6 +60,17 @@ describe('SignInScreen', () => {
     expect(getRequests('post', '/auth/request-code')).toEqual([]);
   });
 
+  it('requests one code when the return key is pressed during a slow request', async () => {
+    api.onPost('/auth/request-code').reply(() => new Promise(() => {}));
+    await renderApp({route: ['SignIn']});
+    await submitPhone();
+
+    fireEvent(screen.getByLabelText('Mobile number'), 'submitEditing');
+    await advanceTime(100);
+
+    expect(getRequests('post', '/auth/request-code')).toHaveLength(1);
+  });
+
   it('names the wait after a 429', async () => {
     api
       .onPost('/auth/request-code')
@@ -134,6 +145,17 @@ describe('SignInScreen', () => {
     expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue(
       '123456',
     );
+  });
+
+  it('offers no Retry for an incomplete code', async () => {
+    api.onPost('/auth/verify').networkError();
+    await renderApp({route: ['SignIn']});
+    await submitPhone();
+    await submitCode('123456');
+
+    await submitCode('12345');
+
+    expect(screen.queryByRole('button', {name: 'Retry'})).toBeNull();
   });
 
   it('enables resend after resendAfterSeconds', async () => {

@@ -50,6 +50,7 @@ export function CodeStep({
   const [lastSend, setLastSend] = useState({count: 1, resendAfterSeconds});
   const [verifyCode, verification] = useVerifySignInCodeMutation();
   const [requestCode, resend] = useRequestSignInCodeMutation();
+  const isCodeComplete = code.length === CODE_LENGTH;
 
   async function submitCode(typedCode) {
     const {data, error} = await verifyCode({
@@ -94,12 +95,12 @@ export function CodeStep({
       />
       <ErrorBanner
         error={verification.error}
-        onRetry={() => submitCode(code)}
+        onRetry={isCodeComplete && (() => submitCode(code))}
       />
       <ErrorBanner error={resend.error} />
       <Button
         title={t('common.signIn')}
-        isDisabled={code.length < CODE_LENGTH}
+        isDisabled={!isCodeComplete}
         isLoading={verification.isLoading}
         onPress={() => submitCode(code)}
       />

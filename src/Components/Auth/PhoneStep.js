@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useAppConfig} from '../../Hooks/useAppConfig';
+import {useExclusiveAction} from '../../Hooks/useExclusiveAction';
 import {selectIsSessionExpired} from '../../Reducers/sessionSlice';
 import {useRequestSignInCodeMutation} from '../../Services/Api/authApi';
 import {buildPhoneInput, parsePhone} from '../../Services/phone';
@@ -19,13 +20,12 @@ export function PhoneStep({initialPhone, onCodeSent}) {
   const {t, i18n} = useTranslation();
   const {privacyUrl} = useAppConfig();
   const isSessionExpired = useSelector(selectIsSessionExpired);
-  const [requestCode, {isLoading, error, originalArgs}] =
-    useRequestSignInCodeMutation();
+  const [requestCode, {error, originalArgs}] = useRequestSignInCodeMutation();
   const {control, handleSubmit} = useForm({
     defaultValues: {phone: buildPhoneInput(initialPhone)},
   });
 
-  const submitPhone = handleSubmit(async ({phone}) => {
+  async function sendCode({phone}) {
     const {data} = await requestCode({
       phone: parsePhone(phone),
       language: i18n.language,
@@ -33,7 +33,11 @@ export function PhoneStep({initialPhone, onCodeSent}) {
     if (data) {
       onCodeSent(data);
     }
-  });
+  }
+
+  const [submitPhone, isSubmitting] = useExclusiveAction(
+    handleSubmit(sendCode),
+  );
 
   return (
     <Card>
@@ -66,7 +70,7 @@ export function PhoneStep({initialPhone, onCodeSent}) {
       <ErrorBanner error={error} onRetry={submitPhone} />
       <Button
         title={t('auth.sendCode')}
-        isLoading={isLoading}
+        isLoading={isSubmitting}
         onPress={submitPhone}
       />
       {error?.code === 'rate_limited' && (
