@@ -122,6 +122,19 @@ test('booking list and detail', async ({
   await captureScreen('bookings-session-expired');
 });
 
+test('booking detail without a cached copy', async ({
+  app,
+  captureRequestStates,
+}) => {
+  const {traveller, booking} = await createConfirmedBooking();
+  await app.stallRequests('/bookings');
+  await app.launchApp({user: traveller});
+  await captureRequestStates('booking-detail', {
+    pathPrefix: '/bookings',
+    openScreen: () => app.openScreen('BookingDetail', {bookingId: booking.id}),
+  });
+});
+
 test('booking list without bookings', async ({app, t, captureScreen}) => {
   await app.launchApp({user: await insertTraveller()});
   await app.openTab(t('common.tabs.Bookings'));

@@ -55,6 +55,9 @@ test('card payment', async ({
   await captureRequestStates('payment', {pathPrefix: '/bookings', openScreen});
   await openScreen();
   await captureScreen('payment');
+  await app.disconnectNetwork();
+  await captureScreen('payment-offline');
+  await app.restoreNetwork();
 
   await app.getText(t('checkout.methods.card.title')).click();
   await payButton.click();

@@ -20,3 +20,20 @@ test('sign-in', async ({app, t, captureScreen}) => {
   await app.getField(t('auth.nameLabel')).waitFor();
   await captureScreen('sign-in-name');
 });
+
+test('sign-in failures', async ({app, t, captureScreen}) => {
+  const sendButton = app.getButton(t('auth.sendCode'));
+  await app.launchApp();
+  await app.openScreen('SignIn');
+  await app.getField(t('auth.phoneLabel')).fill('0812-5550-0142');
+  await app.disconnectNetwork();
+  await sendButton.click();
+  await captureScreen('sign-in-unreachable');
+
+  await app.restoreNetwork();
+  await sendButton.click();
+  await app.getButton(t('auth.changePhone')).click();
+  await sendButton.click();
+  await app.getButton(t('auth.haveCode')).scrollIntoViewIfNeeded();
+  await captureScreen('sign-in-rate-limited');
+});

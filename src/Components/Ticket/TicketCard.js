@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowLayout} from '../../Hooks/useIsNarrowLayout';
 import {isPaid} from '../../Services/bookingStatus';
 import {formatVessel} from '../../Services/bookingText';
 import {formatShortDate, formatTimestamp} from '../../Services/dateTime';
@@ -24,6 +25,7 @@ import {TicketDivider} from './TicketDivider';
 function TripSection({booking}) {
   const {t} = useTranslation();
   const {trip, startAt, bookingReference} = booking;
+  const valueVariant = useIsNarrowLayout() ? 'captionStrong' : 'bodyStrong';
   return (
     <CardSection style={styles.trip}>
       <TripSummary
@@ -33,6 +35,7 @@ function TripSection({booking}) {
       />
       <Row isSpread isWrapping gap="sm">
         <LabeledValue
+          variant={valueVariant}
           label={t('ticket.date')}
           value={
             trip.isDepartureTimeUnknown
@@ -42,11 +45,16 @@ function TripSection({booking}) {
         />
         {Boolean(trip.class) && (
           <LabeledValue
+            variant={valueVariant}
             label={t('ticket.class')}
             value={t(`trip.classes.${trip.class}`)}
           />
         )}
-        <LabeledValue label={t('ticket.reference')} value={bookingReference} />
+        <LabeledValue
+          variant={valueVariant}
+          label={t('ticket.reference')}
+          value={bookingReference}
+        />
       </Row>
     </CardSection>
   );
