@@ -29,11 +29,6 @@ describe('getPaymentState', () => {
     ['expired', 'status=awaiting_payment', {}],
     ['underReview', 'status=under_review', {status: 'under_review'}],
     [
-      'underReview',
-      'a newer receipt',
-      {payments: [buildPayment({status: 'under_review'})]},
-    ],
-    [
       'confirming',
       'a newer capture',
       {status: 'expired', payments: [buildCardPayment({status: 'paid'})]},
@@ -86,5 +81,13 @@ describe('mergePayment', () => {
       {id: 'a', status: 'paid'},
       {id: 'b'},
     ]);
+  });
+
+  it('puts the booking under review with its payment', () => {
+    const booking = {status: 'awaiting_payment', payments: [{id: 'a'}]};
+
+    const {status} = mergePayment(booking, {id: 'a', status: 'under_review'});
+
+    expect(status).toBe('under_review');
   });
 });

@@ -4,6 +4,7 @@ import {
   buildProfile,
   buildRefund,
 } from './builders';
+import {buildUnpaidBooking} from './paymentBuilders';
 import {advanceTime, api, renderApp} from './renderApp';
 
 // Long enough for a request that starts only after another one has finished.
@@ -18,15 +19,6 @@ export const buildRefundableBooking = overrides =>
     statusReason: 'voyage_cancelled',
     trip: buildDeparture({status: 'cancelled', statusReason: 'high_waves'}),
     refunds: [buildRefund()],
-    ...overrides,
-  });
-
-export const buildUnpaidBooking = overrides =>
-  buildBooking({
-    status: 'awaiting_payment',
-    statusReason: 'created',
-    payments: [],
-    ticket: null,
     ...overrides,
   });
 

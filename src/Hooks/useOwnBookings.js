@@ -1,6 +1,5 @@
 /** The traveller's bookings. Without a session these hooks send nothing and return the cached copy. */
-import {useSelector} from 'react-redux';
-import {buildCacheKey, selectCacheEntry} from '../Reducers/offlineCacheSlice';
+import {shallowEqual, useSelector} from 'react-redux';
 import {selectIsSignedIn} from '../Reducers/sessionSlice';
 import {
   getBooking,
@@ -9,6 +8,7 @@ import {
   listUpcomingBookings,
 } from '../Services/Api/bookingsApi';
 import {getTicket} from '../Services/Api/ticketsApi';
+import {selectCachedBooking} from '../Services/cachedBookings';
 import {usePagedResource, useResource} from './useResource';
 
 const REFRESH_INTERVAL_MS = 60_000;
@@ -19,6 +19,18 @@ function useSessionQueryOptions(isEnabled = true) {
     skip: !isSignedIn || !isEnabled,
     pollingInterval: REFRESH_INTERVAL_MS,
   };
+}
+
+// A payment, rebooking or refund reaches the booking's own copy before the list has refreshed.
+function useLatestBookings(list) {
+  const items = useSelector(
+    state =>
+      list.data?.items.map(
+        booking => selectCachedBooking(state, booking.id) ?? booking,
+      ),
+    shallowEqual,
+  );
+  return {...list, data: list.data && {...list.data, items}};
 }
 
 /** @param {'upcoming' | 'past'} segment */
@@ -33,7 +45,7 @@ export function useBookingList(segment) {
     undefined,
     useSessionQueryOptions(segment === 'past'),
   );
-  return segment === 'upcoming' ? upcoming : past;
+  return useLatestBookings(segment === 'upcoming' ? upcoming : past);
 }
 
 export const useBooking = bookingId =>
@@ -48,9 +60,8 @@ export const useRebookingOptions = (bookingId, isRebookable) =>
 
 /** Like `useBooking`, but refreshes through the ticket's endpoint once the cached copy has a ticket. */
 export function useTicketBooking(bookingId) {
-  const cacheKey = buildCacheKey(getBooking.name, bookingId);
   const ticketId = useSelector(
-    state => selectCacheEntry(state, cacheKey)?.data.ticket?.id,
+    state => selectCachedBooking(state, bookingId)?.ticket?.id,
   );
   const hasTicket = ticketId !== undefined;
   const booking = useResource(

@@ -30,12 +30,8 @@ export const findPendingTransfer = ({payments}) =>
 
 // A payment can be newer than its booking's status: see `mergePayment`.
 function getUnpaidState(booking, now) {
-  const paymentStatuses = booking.payments.map(({status}) => status);
-  if (paymentStatuses.includes('paid')) {
+  if (booking.payments.some(({status}) => status === 'paid')) {
     return 'confirming';
-  }
-  if (paymentStatuses.includes('under_review')) {
-    return 'underReview';
   }
   if (booking.status === 'expired' || !isBefore(now, booking.expiresAt)) {
     return 'expired';
@@ -70,11 +66,16 @@ export function getPaymentState(booking, now) {
   return getUnpaidState(booking, now);
 }
 
-/** Returns the booking with `payment` appended, or in place of its older copy. */
+/**
+ * Returns the booking with `payment` appended, or in place of its older copy. The server accepts
+ * a receipt only by putting its booking under review, so that status is copied too.
+ */
 export function mergePayment(booking, payment) {
   const isKnown = booking.payments.some(({id}) => id === payment.id);
   const payments = isKnown
     ? booking.payments.map(known => (known.id === payment.id ? payment : known))
     : [...booking.payments, payment];
-  return {...booking, payments};
+  const status =
+    payment.status === 'under_review' ? payment.status : booking.status;
+  return {...booking, status, payments};
 }

@@ -43,3 +43,11 @@ export const canClaimRefund = refund =>
  */
 export const getPayableRefunds = ({refunds}) =>
   refunds.filter(({status}) => status !== 'voided');
+
+/** Returns the booking with `refund` in place of its older copy. */
+export const mergeRefund = (booking, refund) => ({
+  ...booking,
+  refunds: booking.refunds.map(known =>
+    known.id === refund.id ? refund : known,
+  ),
+});

@@ -2,11 +2,11 @@ import {act, screen} from '@testing-library/react-native';
 import {
   buildRefundableBooking,
   buildRejectedBooking,
-  buildUnpaidBooking,
   renderBookingScreen,
 } from '../../support/bookingScenarios';
 import {buildBooking, buildPayment, buildRefund} from '../../support/builders';
 import {buildTour} from '../../support/listings';
+import {buildUnpaidBooking} from '../../support/paymentBuilders';
 import {api, getCurrentRoute, getRequests, user} from '../../support/renderApp';
 
 const CANCELLATION_PATH = '/bookings/booking-1/cancellation';

@@ -11,6 +11,7 @@ import {
   buildPage,
   buildRefund,
 } from '../../support/builders';
+import {pressButton} from '../../support/interactions';
 import {api, getCurrentRoute, getRequests, user} from '../../support/renderApp';
 
 const REBOOKING_PATH = '/bookings/booking-1/rebooking';
@@ -76,6 +77,30 @@ describe('RebookingScreen', () => {
 
     expect(getCurrentRoute().name).toBe('Ticket');
     expect(screen.getByLabelText('Ticket QR code')).toBeOnTheScreen();
+  });
+
+  it('offers the ticket after a move whose response was lost', async () => {
+    api.onPost(REBOOKING_PATH).networkError();
+    await renderRebooking([THURSDAY]);
+    stubBooking(buildBooking({trip: THURSDAY}));
+
+    await user.press(getMoveButton());
+    await pressButton('View e-ticket');
+
+    expect(await screen.findByLabelText('Ticket QR code')).toBeOnTheScreen();
+  });
+
+  it('shows the moved booking in the list before the list has refreshed', async () => {
+    api.onGet('/bookings').reply(200, buildPage([buildRefundableBooking()]));
+    api.onPost(REBOOKING_PATH).reply(200, buildBooking({trip: THURSDAY}));
+    await renderRebooking([THURSDAY]);
+    api.onGet('/bookings').reply(() => new Promise(() => {}));
+    stubBooking(buildBooking({trip: THURSDAY}));
+
+    await user.press(getMoveButton());
+    await user.press(await screen.findByRole('tab', {name: 'Bookings'}));
+
+    expect(await screen.findByText('Confirmed')).toBeOnTheScreen();
   });
 
   it('selects no other departure after the chosen one sells out', async () => {

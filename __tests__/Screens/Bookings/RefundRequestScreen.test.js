@@ -27,7 +27,13 @@ async function submitRequest() {
 }
 
 beforeEach(() => {
-  api.onPost(REQUEST_PATH).reply(200, buildRefund({status: 'requested'}));
+  api.onPost(REQUEST_PATH).reply(
+    200,
+    buildRefund({
+      status: 'requested',
+      requestedAt: '2027-01-10T03:00:00.000Z',
+    }),
+  );
 });
 
 describe('RefundRequestScreen', () => {
@@ -62,6 +68,15 @@ describe('RefundRequestScreen', () => {
       name: 'BookingDetail',
       params: {bookingId: 'booking-1'},
     });
+  });
+
+  it('shows the refund in progress before the booking has refreshed', async () => {
+    await openRefundRequest({method: 'card'});
+    api.onGet('/bookings/booking-1').reply(() => new Promise(() => {}));
+
+    await submitRequest();
+
+    expect(screen.getByText('In progress')).toBeOnTheScreen();
   });
 
   it('rejects an account number of 5 digits without a request', async () => {

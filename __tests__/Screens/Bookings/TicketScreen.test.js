@@ -2,7 +2,6 @@ import {act, screen} from '@testing-library/react-native';
 import {AppState, Share} from 'react-native';
 import {
   buildRefundableBooking,
-  buildUnpaidBooking,
   renderBookingScreen,
   waitForResponses,
 } from '../../support/bookingScenarios';
@@ -12,6 +11,7 @@ import {
   buildPage,
   buildProfile,
 } from '../../support/builders';
+import {buildUnpaidBooking} from '../../support/paymentBuilders';
 import {api, getCurrentRoute, renderApp, user} from '../../support/renderApp';
 
 const queryQrCode = () => screen.queryByLabelText('Ticket QR code');

@@ -1,29 +1,18 @@
 import {screen} from '@testing-library/react-native';
-import {buildPayment, buildProfile} from '../../support/builders';
+import {renderBookingScreen} from '../../support/bookingScenarios';
+import {buildPayment} from '../../support/builders';
 import {pressButton} from '../../support/interactions';
 import {buildUnpaidBooking} from '../../support/paymentBuilders';
-import {
-  advanceTime,
-  api,
-  getRequests,
-  renderApp,
-} from '../../support/renderApp';
+import {advanceTime, api, getRequests} from '../../support/renderApp';
 
 const RECEIPT_PATH = '/payments/payment-1/receipt';
 const pendingTransfer = buildPayment({status: 'pending'});
 
-function renderTransfer(overrides) {
-  api
-    .onGet('/bookings/booking-1')
-    .reply(
-      200,
-      buildUnpaidBooking({payments: [pendingTransfer], ...overrides}),
-    );
-  return renderApp({
-    profile: buildProfile(),
-    route: ['BankTransfer', {bookingId: 'booking-1'}],
-  });
-}
+const renderTransfer = overrides =>
+  renderBookingScreen(
+    'BankTransfer',
+    buildUnpaidBooking({payments: [pendingTransfer], ...overrides}),
+  );
 
 async function sendReceipt() {
   await pressButton('Photos');
@@ -40,6 +29,16 @@ describe('BankTransferScreen', () => {
     expect(getRequests('post', '/payments')).toMatchObject([
       {body: {bookingId: 'booking-1', method: 'transfer'}},
     ]);
+  });
+
+  it('keeps the account visible when a refresh lacks the started attempt', async () => {
+    api.onPost('/payments').reply(201, pendingTransfer);
+    await renderTransfer({payments: []});
+    api.onPost('/payments').reply(() => new Promise(() => {}));
+
+    await advanceTime(16_000);
+
+    expect(screen.getByText('0123 4567 89')).toBeOnTheScreen();
   });
 
   it.each([

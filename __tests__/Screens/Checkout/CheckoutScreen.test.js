@@ -228,6 +228,17 @@ describe('CheckoutScreen', () => {
     expect(screen.getByRole('button', {name: /^Pay Rp/})).toBeEnabled();
   });
 
+  it('saves the passengers again when the connection returns', async () => {
+    api.onPost('/me/passengers').networkErrorOnce();
+    api.onPost('/me/passengers').reply(201, {});
+    api.onGet('/health').reply(200, {});
+    await renderCheckout({passengersToSave: passengers});
+
+    await advanceTime(5_000);
+
+    expect(getRequests('post', '/me/passengers')).toHaveLength(2);
+  });
+
   it('disables Pay while offline', async () => {
     const {network} = await renderCheckout();
 

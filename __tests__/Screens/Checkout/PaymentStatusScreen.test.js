@@ -1,10 +1,6 @@
-import {screen} from '@testing-library/react-native';
-import {
-  buildBooking,
-  buildPayment,
-  buildProfile,
-  buildRefund,
-} from '../../support/builders';
+import {act, screen} from '@testing-library/react-native';
+import {renderBookingScreen, stubBooking} from '../../support/bookingScenarios';
+import {buildBooking, buildPayment, buildRefund} from '../../support/builders';
 import {pressButton} from '../../support/interactions';
 import {
   buildCardPayment,
@@ -15,23 +11,14 @@ import {
   api,
   getCurrentRoute,
   getRequests,
-  renderApp,
   user,
 } from '../../support/renderApp';
 
 const PAYMENT_PATH = '/payments/payment-1';
 
-const stubBooking = booking =>
-  api.onGet('/bookings/booking-1').reply(200, booking);
 const countPolls = () => getRequests('get', PAYMENT_PATH).length;
 
-function renderStatus(booking) {
-  stubBooking(booking);
-  return renderApp({
-    profile: buildProfile(),
-    route: ['PaymentStatus', {bookingId: 'booking-1'}],
-  });
-}
+const renderStatus = booking => renderBookingScreen('PaymentStatus', booking);
 
 function renderPendingCard() {
   api.onPost('/payments').reply(201, buildCardPayment());
@@ -93,6 +80,32 @@ describe('PaymentStatusScreen', () => {
       name: 'DepartureSearch',
       params: {date: '2027-01-12', pax: 2},
     });
+  });
+
+  it('reuses the passengers of an expired booking', async () => {
+    await renderStatus(buildUnpaidBooking({status: 'expired'}));
+
+    await pressButton('Book again');
+
+    expect(getCurrentRoute().params.sourceBooking.id).toBe('booking-1');
+  });
+
+  it('asks for the passengers again after a cancellation', async () => {
+    await renderStatus(buildUnpaidBooking({status: 'cancelled'}));
+
+    await pressButton('Book again');
+
+    expect(getCurrentRoute().params).not.toHaveProperty('sourceBooking');
+  });
+
+  it('opens the account of a started transfer while offline', async () => {
+    const payments = [buildPayment({status: 'pending'})];
+    const {network} = await renderStatus(buildUnpaidBooking({payments}));
+    act(() => network.setConnected(false));
+
+    await pressButton(/^Continue/);
+
+    expect(await screen.findByText('0123 4567 89')).toBeOnTheScreen();
   });
 
   it('shows paid when a poll finds the capture', async () => {

@@ -7,10 +7,13 @@ import {ErrorBanner} from '../Common/ErrorBanner';
 import {Column} from '../Common/Layout';
 import {OfflineReason} from '../Common/OfflineReason';
 
-/** The choice after a cancelled voyage: move to the selected `departure`, or take the `refund`. */
+/**
+ * The choice after a cancelled voyage: move to the selected `departure`, or take the `refund`.
+ * `optionCount` is undefined until the departures have loaded.
+ */
 export function RebookingFooter({
   departure,
-  isRefundOnly,
+  optionCount,
   refund,
   isLoading,
   error,
@@ -21,10 +24,9 @@ export function RebookingFooter({
   const isOffline = useIsOffline();
   return (
     <>
-      <ErrorBanner error={error} onRetry={departure && onRebook} />
-      <OfflineReason />
+      {error ? <ErrorBanner error={error} /> : <OfflineReason />}
       <Column>
-        {!isRefundOnly && (
+        {optionCount > 0 && (
           <Button
             title={
               departure
@@ -40,7 +42,7 @@ export function RebookingFooter({
         )}
         <Button
           isCompact
-          variant={isRefundOnly ? 'secondary' : 'text'}
+          variant={optionCount === 0 ? 'secondary' : 'text'}
           title={t('bookings.rebooking.refundInstead', {
             amount: formatRupiah(refund.amountIdr),
           })}

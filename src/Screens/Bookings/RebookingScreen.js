@@ -6,6 +6,7 @@ import {RebookingFooter} from '../../Components/Bookings/RebookingFooter';
 import {RebookingOptionList} from '../../Components/Bookings/RebookingOptionList';
 import {RefundSection} from '../../Components/Bookings/RefundSection';
 import {SessionGate} from '../../Components/Bookings/SessionGate';
+import {Button} from '../../Components/Common/Button';
 import {IconButton} from '../../Components/Common/IconButton';
 import {ResourceView} from '../../Components/Common/ResourceView';
 import {Screen} from '../../Components/Common/Screen';
@@ -14,7 +15,8 @@ import {useBooking, useRebookingOptions} from '../../Hooks/useOwnBookings';
 import {useReturnOnSuccess} from '../../Hooks/useReturnOnSuccess';
 import {useSignInGate} from '../../Hooks/useSignInGate';
 import {useRebookBookingMutation} from '../../Services/Api/bookingsApi';
-import {formatDateTime} from '../../Services/dateTime';
+import {isPaid} from '../../Services/bookingStatus';
+import {formatShortDate} from '../../Services/dateTime';
 import {isRebookableRefund} from '../../Services/refunds';
 import {joinDetails} from '../../Services/text';
 import {formatTripTime, formatTripTitle} from '../../Services/tripText';
@@ -55,11 +57,20 @@ export function RebookingScreen({navigation, route}) {
   const openRefundRequest = refund =>
     navigateSignedIn('RefundRequest', {refund});
 
+  // The move succeeded, but its response was lost.
+  const ticketButton = booking && isPaid(booking) && (
+    <Button
+      icon="qrcode"
+      title={t('payment.openTicket')}
+      onPress={() => navigation.popTo('Ticket', {bookingId})}
+    />
+  );
+
   const renderOutcome = () => (
     <>
       <DisruptionBanner booking={booking} />
-      <BookingTripCard booking={booking} />
       <RefundSection booking={booking} onClaim={openRefundRequest} />
+      <BookingTripCard booking={booking} />
     </>
   );
 
@@ -72,7 +83,7 @@ export function RebookingScreen({navigation, route}) {
       )}
       subtitle={
         booking &&
-        joinDetails(formatTripTitle(booking), formatDateTime(booking.startAt))
+        joinDetails(formatTripTitle(booking), formatShortDate(booking.startAt))
       }
       onBack={navigation.goBack}
       actions={
@@ -85,16 +96,18 @@ export function RebookingScreen({navigation, route}) {
         />
       }
       footer={
-        rebookableRefund && (
+        rebookableRefund ? (
           <RebookingFooter
             departure={departure}
-            isRefundOnly={options.data?.items.length === 0}
+            optionCount={options.data?.items.length}
             refund={rebookableRefund}
             isLoading={isRebooking}
             error={error}
             onRebook={handleRebook}
             onRefund={openRefundRequest}
           />
+        ) : (
+          ticketButton
         )
       }>
       <SessionGate

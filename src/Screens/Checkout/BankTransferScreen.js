@@ -34,7 +34,9 @@ export function BankTransferScreen({navigation, route}) {
   const isFocused = useIsFocused();
   const {resource, state} = usePaymentState(bookingId);
   const booking = resource.data;
-  const payment = booking && findPendingTransfer(booking);
+  // A slow refresh can deliver a copy of the booking from before the attempt started.
+  const {data: startedPayment} = startTransferPayment.useQueryState(bookingId);
+  const payment = booking && (findPendingTransfer(booking) ?? startedPayment);
   const paymentRequest = useResource(startTransferPayment, bookingId, {
     skip: !isPayable(state) || Boolean(payment),
   });

@@ -49,10 +49,17 @@ function NextStepButton({booking, state, navigation}) {
     );
   }
   const {name, params} = getSearchRoute(booking);
+  // A traveller may have cancelled to correct a passenger, so only an expiry reuses them.
+  const reusesPassengers = state === 'expired' && name === 'DepartureSearch';
   return (
     <Button
       title={t('payment.bookAgain')}
-      onPress={() => navigation.replace(name, params)}
+      onPress={() =>
+        navigation.replace(
+          name,
+          reusesPassengers ? {...params, sourceBooking: booking} : params,
+        )
+      }
     />
   );
 }
@@ -96,6 +103,13 @@ export function PaymentStatusScreen({navigation, route}) {
       );
     }
     const openSignIn = () => navigation.navigate('SignIn');
+    const openTransfer = () => navigation.replace('BankTransfer', {bookingId});
+    // The account of a started transfer is cached, so it can be read at an ATM without signal.
+    if (method === 'transfer' && findPendingTransfer(booking)) {
+      return (
+        <Button title={t('payment.transfer.resume')} onPress={openTransfer} />
+      );
+    }
     return method === 'card' ? (
       <SubmitFooter
         title={t('checkout.pay', {amount: formatRupiah(booking.totalIdr)})}
@@ -107,12 +121,8 @@ export function PaymentStatusScreen({navigation, route}) {
       />
     ) : (
       <SubmitFooter
-        title={t(
-          findPendingTransfer(booking)
-            ? 'payment.transfer.resume'
-            : 'payment.transfer.start',
-        )}
-        onSubmit={() => navigation.replace('BankTransfer', {bookingId})}
+        title={t('payment.transfer.start')}
+        onSubmit={openTransfer}
         onSignIn={openSignIn}
       />
     );

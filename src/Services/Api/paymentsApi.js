@@ -1,31 +1,17 @@
-import {
-  buildCacheKey,
-  cacheResponses,
-  selectCacheEntry,
-} from '../../Reducers/offlineCacheSlice';
+import {createBookingUpdater} from '../cachedBookings';
 import {mergePayment} from '../paymentState';
 import {baseApi} from './baseApi';
 import {buildImageUpload} from './httpClient';
 
 /** @typedef {import('./baseApi').Schemas['Payment']} Payment */
 
-// On a weak signal the booking refreshes late. Until it does, it must not ask for money again.
-async function storePayment(argument, {dispatch, getState, queryFulfilled}) {
-  // The caller's hook reports a failure.
-  const {data: payment} = await queryFulfilled.catch(() => ({}));
-  const cacheKey = buildCacheKey('getBooking', payment?.bookingId);
-  const entry = selectCacheEntry(getState(), cacheKey);
-  if (entry) {
-    dispatch(
-      cacheResponses({
-        scope: entry.scope,
-        savedAt: entry.savedAt,
-        dataByKey: {[cacheKey]: mergePayment(entry.data, payment)},
-      }),
-    );
-  }
-  if (payment?.status === 'paid') {
-    dispatch(baseApi.util.invalidateTags(['Bookings']));
+const storePayment = createBookingUpdater(mergePayment);
+
+// Only the refreshed booking has the ticket of a paid attempt.
+async function storeCardPayment(argument, lifecycle) {
+  await storePayment(argument, lifecycle);
+  if (lifecycle.getCacheEntry().data?.status === 'paid') {
+    lifecycle.dispatch(baseApi.util.invalidateTags(['Bookings']));
   }
 }
 
@@ -49,7 +35,7 @@ const paymentsApi = baseApi.injectEndpoints({
     /** @returns {Payment} With its `paymentUrl`. */
     startCardPayment: build.mutation({
       query: bookingId => buildPaymentRequest(bookingId, 'card'),
-      onQueryStarted: storePayment,
+      onQueryStarted: storeCardPayment,
       invalidatesTags: (payment, error) =>
         error?.status === 409 ? ['Bookings'] : [],
     }),
@@ -57,7 +43,7 @@ const paymentsApi = baseApi.injectEndpoints({
     /** @returns {Payment} The server first refreshes an unpaid card attempt from the provider. */
     getPayment: build.query({
       query: paymentId => ({url: `/payments/${paymentId}`}),
-      onQueryStarted: storePayment,
+      onQueryStarted: storeCardPayment,
     }),
 
     /**

@@ -1,3 +1,5 @@
+import {createBookingUpdater} from '../cachedBookings';
+import {mergeRefund} from '../refunds';
 import {baseApi} from './baseApi';
 
 /** @typedef {import('./baseApi').Schemas} Schemas */
@@ -15,6 +17,7 @@ const refundsApi = baseApi.injectEndpoints({
         url: `/refunds/${refundId}/request`,
         data: {bankAccount},
       }),
+      onQueryStarted: createBookingUpdater(mergeRefund),
       invalidatesTags: ['Bookings', 'Operator'],
     }),
   }),
