@@ -14,22 +14,17 @@ const savedPassengersApi = baseApi.injectEndpoints({
     }),
 
     /**
-     * Stops at the first failure. A repeat is safe: the server replaces by ID number.
+     * Reports the first failure. A repeat is safe: the server replaces by ID number.
      * @param {PassengerInput[]} passengers
      */
     savePassengers: build.mutation({
       async queryFn(passengers, queryApi, extraOptions, runBaseQuery) {
-        for (const data of passengers) {
-          const {error} = await runBaseQuery({
-            method: 'POST',
-            url: '/me/passengers',
-            data,
-          });
-          if (error) {
-            return {error};
-          }
-        }
-        return {data: null};
+        const results = await Promise.all(
+          passengers.map(data =>
+            runBaseQuery({method: 'POST', url: '/me/passengers', data}),
+          ),
+        );
+        return results.find(({error}) => error) ?? {data: null};
       },
       invalidatesTags: ['SavedPassengers'],
     }),
