@@ -1,6 +1,7 @@
 /** The copy of each of the traveller's bookings that is kept on the phone. */
 import {
   buildCacheKey,
+  cacheResponses,
   replaceCachedData,
   selectCacheEntry,
 } from '../Reducers/offlineCacheSlice';
@@ -12,6 +13,28 @@ const buildBookingKey = bookingId => buildCacheKey('getBooking', bookingId);
 /** @returns {Booking | undefined} */
 export const selectCachedBooking = (state, bookingId) =>
   selectCacheEntry(state, buildBookingKey(bookingId))?.data;
+
+// No status leads back to awaiting_payment, so such a response is older than the cached copy.
+const isOutdated = (booking, cachedBooking = booking) =>
+  booking.status === 'awaiting_payment' &&
+  cachedBooking.status !== 'awaiting_payment';
+
+/** A thunk that stores each booking, unless a slow response would ask for its payment again. */
+export const cacheBookings = (bookings, savedAt) => (dispatch, getState) => {
+  const entries = bookings
+    .filter(
+      booking =>
+        !isOutdated(booking, selectCachedBooking(getState(), booking.id)),
+    )
+    .map(booking => [buildBookingKey(booking.id), booking]);
+  dispatch(
+    cacheResponses({
+      scope: 'personal',
+      savedAt,
+      dataByKey: Object.fromEntries(entries),
+    }),
+  );
+};
 
 /**
  * Returns an `onQueryStarted` that merges the response into its cached booking. On a weak signal

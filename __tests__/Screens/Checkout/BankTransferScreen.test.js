@@ -98,6 +98,16 @@ describe('BankTransferScreen', () => {
     ).toBeOnTheScreen();
   });
 
+  it('stays under review when an older copy of the booking arrives after the upload', async () => {
+    api.onPost(RECEIPT_PATH).reply(200, buildPayment({status: 'under_review'}));
+    await renderTransfer({status: 'awaiting_payment'});
+
+    await sendReceipt();
+    await advanceTime(1_000);
+
+    expect(screen.getByText('Your receipt is under review')).toBeOnTheScreen();
+  });
+
   it('keeps the image and offers Retry after a failed upload', async () => {
     api.onPost(RECEIPT_PATH).reply(500, {code: 'internal_error', params: {}});
     await renderTransfer();

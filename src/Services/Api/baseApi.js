@@ -3,9 +3,10 @@ import {
   selectIsServerReachable,
   setServerReachable,
 } from '../../Reducers/networkSlice';
-import {buildCacheKey, cacheResponses} from '../../Reducers/offlineCacheSlice';
+import {cacheResponses} from '../../Reducers/offlineCacheSlice';
 import {expireSession, selectToken} from '../../Reducers/sessionSlice';
 import {getServerTime, setClockOffset} from '../../Reducers/settingsSlice';
+import {cacheBookings} from '../cachedBookings';
 import {sendRequest} from './httpClient';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
@@ -25,17 +26,7 @@ function storeResponse(
 ) {
   const savedAt = getServerTime(getState());
   if (selectOwnBookings) {
-    const entries = selectOwnBookings(data).map(booking => [
-      buildCacheKey('getBooking', booking.id),
-      booking,
-    ]);
-    dispatch(
-      cacheResponses({
-        scope: 'personal',
-        savedAt,
-        dataByKey: Object.fromEntries(entries),
-      }),
-    );
+    dispatch(cacheBookings(selectOwnBookings(data), savedAt));
   }
   if (cacheScope) {
     dispatch(

@@ -45,7 +45,7 @@ export const bookingsApi = baseApi.injectEndpoints({
     getBooking: build.query({
       query: bookingId => ({url: `/bookings/${bookingId}`}),
       providesTags: ['Bookings'],
-      extraOptions: {cacheScope: 'personal'},
+      extraOptions: {selectOwnBookings: booking => [booking]},
     }),
 
     /** @returns {{items: import('./baseApi').Schemas['Departure'][], nextCursor: string | null}} */
