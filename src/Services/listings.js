@@ -1,7 +1,7 @@
 /** Groups and describes listings for the operator. A category is `tour`, `shuttle` or a PlaceKind. */
 import {getLocalizedField, i18n} from '../Localization/i18n';
 import {formatRupiah} from './currency';
-import {filterPlacesByKind, PLACE_KINDS} from './places';
+import {filterPlacesByKind, formatPriceHint, PLACE_KINDS} from './places';
 import {joinDetails} from './text';
 
 export const LISTING_CATEGORIES = ['tour', ...PLACE_KINDS, 'shuttle'];
@@ -44,6 +44,9 @@ export function describeListing(listing, category) {
   }
   return {
     title: getLocalizedField(listing, 'name'),
-    subtitle: joinDetails(listing.area, listing.priceHint),
+    subtitle: joinDetails(
+      listing.area,
+      listing.priceHint && formatPriceHint(listing.priceHint),
+    ),
   };
 }
