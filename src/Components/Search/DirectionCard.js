@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useIsNarrowLayout} from '../../Hooks/useIsNarrowLayout';
 import {orderEndpoints} from '../../Services/tripText';
 import {spacing} from '../../Theme';
 import {Card} from '../Common/Card';
@@ -10,6 +11,7 @@ import {Row} from '../Common/Layout';
 /** From and To, with a button that swaps them. The mainland end names the results' only terminal. */
 export function DirectionCard({direction, departures = [], onChange}) {
   const {t} = useTranslation();
+  const nameVariant = useIsNarrowLayout() ? 'bodyStrong' : 'subheading';
   const terminals = [
     ...new Set(departures.map(({mainlandTerminal}) => mainlandTerminal)),
   ];
@@ -23,7 +25,7 @@ export function DirectionCard({direction, departures = [], onChange}) {
       <Row gap="xs">
         <LabeledValue
           isFlexible
-          variant="subheading"
+          variant={nameVariant}
           label={t('search.from')}
           value={origin}
         />
@@ -37,7 +39,7 @@ export function DirectionCard({direction, departures = [], onChange}) {
         />
         <LabeledValue
           isFlexible
-          variant="subheading"
+          variant={nameVariant}
           label={t('search.to')}
           value={destination}
           style={styles.destination}
