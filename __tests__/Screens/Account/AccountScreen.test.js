@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 import {buildBooking, buildPage, buildProfile} from '../../support/builders';
 import {createFakeAdapters} from '../../support/fakeAdapters';
 import {
@@ -56,6 +57,17 @@ describe('AccountScreen', () => {
     await renderApp({route, profile: buildProfile({role})});
 
     expect(screen.queryAllByText('Operator area')).toHaveLength(expectedCount);
+  });
+
+  it('says so when the phone has no dialler', async () => {
+    Linking.openURL.mockRejectedValueOnce(new Error('no activity found'));
+    await renderApp({route});
+
+    await user.press(screen.getByText('Call support'));
+
+    expect(
+      await screen.findByText('No app on this phone can open that.'),
+    ).toBeOnTheScreen();
   });
 
   it('saves the notifications switch', async () => {

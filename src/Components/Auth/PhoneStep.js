@@ -1,9 +1,9 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useAppConfig} from '../../Hooks/useAppConfig';
 import {useExclusiveAction} from '../../Hooks/useExclusiveAction';
+import {useOpenLink} from '../../Hooks/useOpenLink';
 import {selectIsSessionExpired} from '../../Reducers/sessionSlice';
 import {useRequestSignInCodeMutation} from '../../Services/Api/authApi';
 import {buildPhoneInput, parsePhone} from '../../Services/phone';
@@ -18,6 +18,7 @@ import {PhoneField} from '../Forms/PhoneField';
 /** Asks for a mobile number and sends it a code. `onCodeSent` gets `{phone, resendAfterSeconds}`. */
 export function PhoneStep({initialPhone, onCodeSent}) {
   const {t, i18n} = useTranslation();
+  const openLink = useOpenLink();
   const {privacyUrl} = useAppConfig();
   const isSessionExpired = useSelector(selectIsSessionExpired);
   const [requestCode, {error, originalArgs}] = useRequestSignInCodeMutation();
@@ -90,7 +91,7 @@ export function PhoneStep({initialPhone, onCodeSent}) {
         role="link"
         variant="text"
         title={t('common.privacyPolicy')}
-        onPress={() => Linking.openURL(privacyUrl)}
+        onPress={() => openLink(privacyUrl)}
       />
     </Card>
   );

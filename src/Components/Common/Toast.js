@@ -15,14 +15,17 @@ import {Row} from './Layout';
 const TOAST_DURATION_MS = 3_000;
 const ToastContext = createContext(null);
 
-/** Returns `showToast(message)`, which confirms a finished action. A failure uses ErrorBanner. */
+/** Returns `showToast(message, icon?)`. A failed request uses ErrorBanner instead. */
 export const useToast = () => useContext(ToastContext);
 
 /** Shows one short message above the tab bar or footer. */
 export function ToastProvider({children}) {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
-  const showToast = useCallback(message => setToast({message}), []);
+  const showToast = useCallback(
+    (message, icon = 'check-circle') => setToast({message, icon}),
+    [],
+  );
 
   useEffect(() => {
     if (toast) {
@@ -42,7 +45,7 @@ export function ToastProvider({children}) {
             styles.toast,
             {bottom: insets.bottom + sizes.tabBar + spacing.xl},
           ]}>
-          <Icon name="check-circle" color="accentLight" />
+          <Icon name={toast.icon} color="accentLight" />
           <AppText color="textOnDark" style={styles.message}>
             {toast.message}
           </AppText>

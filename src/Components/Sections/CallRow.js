@@ -1,16 +1,17 @@
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import {useAppConfig} from '../../Hooks/useAppConfig';
+import {useOpenLink} from '../../Hooks/useOpenLink';
 import {formatPhone} from '../../Services/phone';
 import {ListRow} from '../Common/ListRow';
 
 /** A ListRow that shows a phone number and opens the dialler. */
 export function CallRow({phone, ...props}) {
+  const openLink = useOpenLink();
   return (
     <ListRow
       icon="phone-outline"
       subtitle={formatPhone(phone)}
-      onPress={() => Linking.openURL(`tel:${phone.replace(/\s/g, '')}`)}
+      onPress={() => openLink(`tel:${phone.replace(/\s/g, '')}`)}
       {...props}
     />
   );

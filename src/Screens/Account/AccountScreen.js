@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Avatar} from '../../Components/Account/Avatar';
 import {LanguageRow} from '../../Components/Account/LanguageRow';
@@ -18,6 +17,7 @@ import {ScrollContent} from '../../Components/Common/ScrollContent';
 import {SupportRow} from '../../Components/Sections/CallRow';
 import {useAppConfig} from '../../Hooks/useAppConfig';
 import {useDeviceAdapters} from '../../Hooks/useDeviceAdapters';
+import {useOpenLink} from '../../Hooks/useOpenLink';
 import {selectIsSignedIn, selectProfile} from '../../Reducers/sessionSlice';
 import {formatPhone} from '../../Services/phone';
 
@@ -40,6 +40,7 @@ function SignInCard({onSignIn}) {
 export function AccountScreen({navigation}) {
   const {t} = useTranslation();
   const {version} = useDeviceAdapters().appInfo;
+  const openLink = useOpenLink();
   const config = useAppConfig();
   const profile = useSelector(selectProfile);
   const isSignedIn = useSelector(selectIsSignedIn);
@@ -87,7 +88,7 @@ export function AccountScreen({navigation}) {
               role="link"
               icon="shield-lock-outline"
               title={t('common.privacyPolicy')}
-              onPress={() => Linking.openURL(config.privacyUrl)}
+              onPress={() => openLink(config.privacyUrl)}
             />
           </MenuSection>
         )}

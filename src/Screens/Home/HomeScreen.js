@@ -10,11 +10,11 @@ import {ProductTiles} from '../../Components/Home/ProductTiles';
 import {RecommendedDestinations} from '../../Components/Home/RecommendedDestinations';
 import {WeatherStrip} from '../../Components/Home/WeatherStrip';
 import {useIsOffline} from '../../Hooks/useIsOffline';
-import {usePagedResource, useResource} from '../../Hooks/useResource';
+import {useBookingList} from '../../Hooks/useOwnBookings';
+import {useResource} from '../../Hooks/useResource';
 import {useSeaForecast} from '../../Hooks/useSeaForecast';
 import {useSignInGate} from '../../Hooks/useSignInGate';
-import {selectIsSignedIn, selectProfile} from '../../Reducers/sessionSlice';
-import {listUpcomingBookings} from '../../Services/Api/bookingsApi';
+import {selectProfile} from '../../Reducers/sessionSlice';
 import {listPlaces} from '../../Services/Api/placesApi';
 
 const PRODUCT_ROUTES = {
@@ -29,11 +29,8 @@ export function HomeScreen({navigation}) {
   const insets = useSafeAreaInsets();
   const navigateSignedIn = useSignInGate();
   const isOffline = useIsOffline();
-  const isSignedIn = useSelector(selectIsSignedIn);
   const profile = useSelector(selectProfile);
-  const bookings = usePagedResource(listUpcomingBookings, undefined, {
-    skip: !isSignedIn,
-  });
+  const bookings = useBookingList('upcoming');
   const forecast = useSeaForecast();
   const places = useResource(listPlaces);
 
