@@ -6,7 +6,8 @@ import {buildImage} from '../support/factories.js';
 async function encodeAndCountTasks(imageBytes) {
   await encodeImage(imageBytes, 'receipt');
   const {queue, process} = sharp.counters();
-  return queue + process;
+  // The counters are read one after the other, so their sum can count a task twice.
+  return Math.max(queue, process);
 }
 
 describe('encodeImage', () => {
