@@ -30,11 +30,15 @@ export async function buildTestConfig(databaseSuffix) {
   });
 }
 
-/** Deletes every row, waiting job and upload. */
+/** Deletes every row, job and upload. */
 export async function clearStoredData() {
   const {db, config} = testContext;
   const {rows} = await db.query(
     `SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'migrations'`,
+  );
+  // complete_jobs skips a locked job, such as one that a killed process held.
+  await db.query(
+    'SELECT graphile_worker.force_unlock_workers(ARRAY(SELECT locked_by FROM graphile_worker.jobs))',
   );
   // One statement, so that foreign keys are checked after all tables are empty.
   const deletions = rows.map(
